@@ -1,0 +1,16 @@
+const roots = ["<rootDir>/src", "<rootDir>/modules", "<rootDir>/scripts"]
+
+module.exports = {
+    testTimeout: 60000,
+    projects: [
+        { displayName: "logic", roots, testMatch: ["**/*.test.ts"], transform: { "\\.tsx?$": "<rootDir>/test/transform.js" } },
+        {
+            displayName: "screens",
+            roots,
+            preset: "jest-expo/android",
+            testMatch: ["**/*.test.tsx"],
+            setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native-mocks.tsx"],
+            moduleNameMapper: { "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js" },
+        },
+    ],
+}
