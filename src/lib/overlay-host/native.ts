@@ -1,0 +1,39 @@
+import { PixelRatio } from "react-native"
+import { isSamePart, loadScreenInspector, watchState } from "../../../modules/screen-inspector"
+import { createStore } from "../store"
+import type { HostState, OverlayHost } from "./types"
+
+/** How often the overlay says that it is alive. When the reports stop, Kotlin shows its own Close control over any panel. */
+const HEARTBEAT_MS = 1000
+
+/** Makes the `OverlayHost` that is backed by the accessibility service's window. */
+export function createNativeOverlayHost(): OverlayHost {
+    const native = loadScreenInspector()
+    let heartbeat: ReturnType<typeof setInterval> | undefined
+
+    const nativeState = watchState(native, ({ host }, previous) => {
+        if (!host.open) clearInterval(heartbeat)
+        if (isSamePart(host, previous.host)) return
+        state.update({ ...host, scale: PixelRatio.get() })
+    })
+    const state = createStore<HostState>({ ...nativeState().host, scale: PixelRatio.get() })
+
+    return {
+        state,
+        ready() {
+            clearInterval(heartbeat)
+            native.reportAlive()
+            if (state.get().open) heartbeat = setInterval(() => native.reportAlive(), HEARTBEAT_MS)
+        },
+        close: () => native.closeOverlay(),
+        captureAgain: () => native.captureAgain(),
+        setInputMode: (mode) => native.setInputMode(mode),
+        onBack(listener) {
+            const subscription = native.addListener("onBack", () => listener())
+            return () => subscription.remove()
+        },
+        shareText: (text) => native.shareText(text),
+        openApp: () => native.openApp(),
+        reopen: () => native.reopen(),
+    }
+}
