@@ -3,7 +3,7 @@ const roots = ["<rootDir>/src", "<rootDir>/modules", "<rootDir>/scripts"]
 module.exports = {
     testTimeout: 60000,
     projects: [
-        { displayName: "logic", roots, testMatch: ["**/*.test.ts"], transform: { "\\.tsx?$": "<rootDir>/test/transform.js" } },
+        { displayName: "logic", roots, testEnvironment: "<rootDir>/test/environment.js", testMatch: ["**/*.test.ts"], transform: { "\\.tsx?$": "<rootDir>/test/transform.js" } },
         {
             displayName: "screens",
             roots,

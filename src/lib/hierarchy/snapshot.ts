@@ -2,20 +2,7 @@
 export type Edges = readonly [left: number, top: number, right: number, bottom: number]
 
 /** The yes-or-no facts of a node. A missing flag is false. */
-export type NodeFlag =
-    | "checkable"
-    | "checked"
-    | "clickable"
-    | "longClickable"
-    | "enabled"
-    | "focusable"
-    | "focused"
-    | "scrollable"
-    | "selected"
-    | "password"
-    | "visible"
-    | "editable"
-    | "showingHint"
+export type NodeFlag = "checkable" | "checked" | "clickable" | "longClickable" | "enabled" | "focusable" | "focused" | "scrollable" | "selected" | "password" | "visible" | "editable" | "showingHint"
 
 /** One node, as the accessibility service hands it over. */
 export interface NodeRecord {

@@ -1,0 +1,96 @@
+import { createNode, type UiNode } from "./node"
+import { MAX_LEVELS, MAX_NODES, type CaptureSource, type NodeRecord, type Snapshot } from "./snapshot"
+
+/** One window at one moment, as a tree. It never changes once built. */
+export interface Capture {
+    id: string
+    createdAt: string
+    packageName: string
+    windowTitle: string | null
+    screenWidth: number
+    screenHeight: number
+    rotation: number
+    /** Pixels per dp, where known. */
+    density: number | null
+    densityGuessed: boolean
+    /** Null where nothing was readable. */
+    rootNodeId: string | null
+    nodeCount: number
+    source: CaptureSource
+    /** Part of the window is missing, so a path may match more than it seems to. */
+    incomplete: boolean
+    /** In document order. */
+    nodes: readonly UiNode[]
+}
+
+/** Chains each record to its first child and next sibling. Records whose parent is absent are the children of the extra, last entry. */
+function link(records: readonly NodeRecord[]): { firstChild: Int32Array; nextSibling: Int32Array } {
+    const count = records.length
+    const places = new Map<string | null | undefined, number>()
+    for (let at = 0; at < count; at++) places.set(records[at].id, at)
+
+    const firstChild = new Int32Array(count + 1).fill(-1)
+    const nextSibling = new Int32Array(count)
+    for (let at = count - 1; at >= 0; at--) {
+        const parent = places.get(records[at].parent) ?? count
+        nextSibling[at] = firstChild[parent]
+        firstChild[parent] = at
+    }
+    return { firstChild, nextSibling }
+}
+
+function buildNodes(records: readonly NodeRecord[], captureId: string, includeInvisible: boolean): { nodes: UiNode[]; incomplete: boolean } {
+    const { firstChild, nextSibling } = link(records)
+    const nodes: UiNode[] = []
+    let skipped = 0
+
+    const countSubtree = (at: number): number => {
+        const pending = [at]
+        for (const next of pending) for (let child = firstChild[next]; child >= 0; child = nextSibling[child]) pending.push(child)
+        return pending.length
+    }
+
+    const addSiblings = (first: number, parent: UiNode | undefined): void => {
+        for (let at = first; at >= 0 && nodes.length < MAX_NODES; at = nextSibling[at]) {
+            const record = records[at]
+            if (!includeInvisible && !record.flags?.visible) {
+                skipped += countSubtree(at)
+                continue
+            }
+            const node = createNode(record, captureId, nodes.length, parent)
+            nodes.push(node)
+            if (parent) parent.childCount++
+            if (firstChild[at] >= 0 && node.depth + 1 < MAX_LEVELS) {
+                addSiblings(firstChild[at], node)
+                node.endSlot = nodes.length
+            }
+        }
+    }
+
+    addSiblings(firstChild[records.length], undefined)
+    // A record that was neither built nor skipped on purpose lies past a limit or on a cycle.
+    return { nodes, incomplete: nodes.length + skipped < records.length }
+}
+
+/** Builds the tree of a snapshot. Invisible nodes are dropped with their subtrees unless they are asked for. */
+export function buildCapture(snapshot: Snapshot, options: { includeInvisible?: boolean } = {}): Capture {
+    const takenAt = snapshot.takenAt ?? Date.now()
+    const id = snapshot.id ?? `capture-${takenAt}`
+    const { nodes, incomplete } = buildNodes(snapshot.records, id, options.includeInvisible ?? false)
+    return {
+        id,
+        createdAt: new Date(takenAt).toISOString(),
+        packageName: snapshot.packageName || snapshot.records[0]?.pkg || "",
+        windowTitle: snapshot.windowTitle || null,
+        screenWidth: snapshot.screenWidth,
+        screenHeight: snapshot.screenHeight,
+        rotation: snapshot.rotation ?? 0,
+        density: snapshot.density ?? null,
+        densityGuessed: snapshot.densityGuessed ?? false,
+        rootNodeId: nodes[0]?.id ?? null,
+        nodeCount: nodes.length,
+        source: snapshot.source ?? "launcher",
+        incomplete: incomplete || snapshot.incomplete === true,
+        nodes,
+    }
+}

@@ -1,0 +1,45 @@
+import type { Element } from "@xmldom/xmldom"
+import { areaOf } from "../node"
+import type { NodeRecord, Snapshot } from "../snapshot"
+import { parseHierarchy } from "./document"
+import { checkLevel } from "./limits"
+import { integer, readRecord } from "./record"
+
+export { checkSize } from "./limits"
+
+function childElements(parent: Element): Element[] {
+    const elements: Element[] = []
+    for (let child = parent.firstChild; child; child = child.nextSibling) if (child.nodeType === child.ELEMENT_NODE) elements.push(child as Element)
+    return elements
+}
+
+function readWindow(root: Element): NodeRecord[] {
+    const records: NodeRecord[] = []
+    const read = (element: Element, parent: string | null, position: number, level: number): void => {
+        checkLevel(level)
+        const id = `n${records.length}`
+        records.push(readRecord(element, id, parent, position))
+        childElements(element).forEach((child, at) => read(child, id, at, level + 1))
+    }
+    read(root, null, 0, 1)
+    return records
+}
+
+function windowArea([{ b }]: NodeRecord[]): number {
+    return areaOf({ left: b[0], top: b[1], right: b[2], bottom: b[3] })
+}
+
+/** Reads a `uiautomator dump`, a uiautomator2 dump or an Appium page source. Returns one snapshot a window, the largest first, or throws with the cause. */
+export function parseDump(text: string): Snapshot[] {
+    const hierarchy = parseHierarchy(text)
+    const windows = childElements(hierarchy)
+        .map(readWindow)
+        .sort((a, b) => windowArea(b) - windowArea(a) || b.length - a.length)
+
+    // Only Appium gives the screen's size, and it leaves out the navigation bar, so the nodes have the last word.
+    const everyRecord = windows.flat()
+    const screenWidth = everyRecord.reduce((width, { b }) => Math.max(width, b[0], b[2]), integer(hierarchy, "width") ?? 0)
+    const screenHeight = everyRecord.reduce((height, { b }) => Math.max(height, b[1], b[3]), integer(hierarchy, "height") ?? 0)
+    const rotation = integer(hierarchy, "rotation") ?? 0
+    return (windows.length > 0 ? windows : [[]]).map((records) => ({ records, screenWidth, screenHeight, rotation }))
+}

@@ -1,0 +1,27 @@
+import { MAX_LEVELS, MAX_NODES } from "../snapshot"
+
+const MAX_MEGABYTES = 32
+
+/** Throws if a dump of this many bytes is too large to open. */
+export function checkSize(bytes: number): void {
+    if (bytes > MAX_MEGABYTES * 1024 * 1024) throw new Error(`The dump is over the size limit of ${MAX_MEGABYTES} MB.`)
+}
+
+/** Throws if a node is too many levels down. */
+export function checkLevel(level: number): void {
+    if (level > MAX_LEVELS) throw new Error(`The dump is nested too deep: the depth limit is ${MAX_LEVELS} levels.`)
+}
+
+/** Throws if a `<hierarchy>` element is too large a tree. It counts tags, so that the refusal need not wait for the parser. */
+export function checkShape(xml: string): void {
+    let elements = 0
+    let open = 0
+    for (const [mark] of xml.matchAll(/<[^!?]|\/>/g)) {
+        if (mark === "</" || mark === "/>") {
+            open--
+            continue
+        }
+        if (elements++ > MAX_NODES) throw new Error(`The dump has too many nodes: the limit is ${MAX_NODES.toLocaleString("en-US")}.`)
+        checkLevel(open++)
+    }
+}

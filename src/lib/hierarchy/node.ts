@@ -1,0 +1,127 @@
+import type { NodeRecord } from "./snapshot"
+
+/** A rectangle in screen pixels. The right and bottom edges lie outside it. */
+export interface Bounds {
+    left: number
+    top: number
+    right: number
+    bottom: number
+}
+
+/** One element of a capture. */
+export interface UiNode {
+    id: string
+    captureId: string
+    parentId: string | null
+    childIndex: number
+    depth: number
+    className: string
+    packageName: string
+    resourceId: string | null
+    text: string | null
+    contentDesc: string | null
+    hintText: string | null
+    bounds: Bounds
+    checkable: boolean
+    checked: boolean
+    clickable: boolean
+    longClickable: boolean
+    enabled: boolean
+    focusable: boolean
+    focused: boolean
+    scrollable: boolean
+    selected: boolean
+    password: boolean
+    visibleToUser: boolean
+    editable: boolean
+    showingHint: boolean
+    inputType: number
+    maxTextLength: number | null
+    drawingOrder: number
+    paneTitle: string | null
+    tooltip: string | null
+    rangeValue: number | null
+    availableActions: readonly string[]
+    childCount: number
+    /** The node and all its ancestors are visible, so Appium lists it by default. */
+    exposed: boolean
+    /** Where the node is in `capture.nodes`. */
+    slot: number
+    /** The parent's slot, or -1 for a root. */
+    parentSlot: number
+    /** The first slot after the node's last descendant. */
+    endSlot: number
+}
+
+const NO_FLAGS: NonNullable<NodeRecord["flags"]> = {}
+const NO_ACTIONS: readonly string[] = []
+
+/** Makes the node for a record. This is the only way in, so no password gets past it. */
+export function createNode(record: NodeRecord, captureId: string, slot: number, parent: UiNode | undefined): UiNode {
+    const { b, text, flags = NO_FLAGS } = record
+    const visible = flags.visible === true
+    return {
+        id: record.id,
+        captureId,
+        parentId: parent ? parent.id : null,
+        childIndex: record.idx,
+        depth: parent ? parent.depth + 1 : 0,
+        className: record.cls || "",
+        packageName: record.pkg || "",
+        resourceId: record.rid || null,
+        text: text && flags.password && !flags.showingHint ? "•".repeat(text.length) : text || null,
+        contentDesc: record.desc || null,
+        hintText: record.hint || null,
+        bounds: { left: b[0], top: b[1], right: b[2], bottom: b[3] },
+        checkable: flags.checkable === true,
+        checked: flags.checked === true,
+        clickable: flags.clickable === true,
+        longClickable: flags.longClickable === true,
+        enabled: flags.enabled === true,
+        focusable: flags.focusable === true,
+        focused: flags.focused === true,
+        scrollable: flags.scrollable === true,
+        selected: flags.selected === true,
+        password: flags.password === true,
+        visibleToUser: visible,
+        editable: flags.editable === true,
+        showingHint: flags.showingHint === true,
+        inputType: record.inputType || 0,
+        maxTextLength: record.maxLength ?? null,
+        drawingOrder: record.order || 0,
+        paneTitle: record.pane || null,
+        tooltip: record.tooltip || null,
+        rangeValue: record.range ?? null,
+        availableActions: record.actions || NO_ACTIONS,
+        childCount: 0,
+        exposed: parent ? visible && parent.exposed : visible,
+        slot,
+        parentSlot: parent ? parent.slot : -1,
+        endSlot: slot + 1,
+    }
+}
+
+/** Tells by its name whether a class is a text field. Dumps have no editable flag, and a disabled field lacks it too. */
+export function isTextFieldClass(className: string): boolean {
+    return /(EditText|AutoCompleteTextView|SearchAutoComplete)$/.test(className)
+}
+
+/** Returns a class's name without its package. */
+export function shortClass(className: string): string {
+    return className.slice(className.lastIndexOf(".") + 1)
+}
+
+/** Returns a resource id without its `package:id/` prefix. */
+export function shortId(resourceId: string): string {
+    return resourceId.replace(/^[\w.]+:id\//, "")
+}
+
+/** Returns a rectangle's area, which is 0 for an inverted one. */
+export function areaOf({ left, top, right, bottom }: Bounds): number {
+    return Math.max(0, right - left) * Math.max(0, bottom - top)
+}
+
+/** Writes a rectangle as UIAutomator does. */
+export function formatBounds({ left, top, right, bottom }: Bounds): string {
+    return `[${left},${top}][${right},${bottom}]`
+}

@@ -1,0 +1,44 @@
+import type { Capture } from "./capture"
+import { nestedLines, type NestedFormat } from "./nested-lines"
+import { formatBounds, type Bounds, type UiNode } from "./node"
+import { escapeAttribute } from "./xml-text"
+
+/** Cuts bounds that overlap the screen to it, as a dump does. Those wholly outside stay as they are. */
+function boundsOnScreen({ screenWidth, screenHeight }: Capture, { bounds }: UiNode): Bounds {
+    const { left, top, right, bottom } = bounds
+    if (left >= screenWidth || top >= screenHeight || right <= 0 || bottom <= 0) return bounds
+    return { left: Math.max(left, 0), top: Math.max(top, 0), right: Math.min(right, screenWidth), bottom: Math.min(bottom, screenHeight) }
+}
+
+function escaped(value: string | null): string {
+    return value ? escapeAttribute(value) : ""
+}
+
+function startTag(capture: Capture, node: UiNode): string {
+    return (
+        `<node index="${node.childIndex}" text="${escaped(node.text)}" resource-id="${escaped(node.resourceId)}" class="${escaped(node.className)}"` +
+        ` package="${escaped(node.packageName)}" content-desc="${escaped(node.contentDesc)}" checkable="${node.checkable}" checked="${node.checked}"` +
+        ` clickable="${node.clickable}" enabled="${node.enabled}" focusable="${node.focusable}" focused="${node.focused}" scrollable="${node.scrollable}"` +
+        ` long-clickable="${node.longClickable}" password="${node.password}" selected="${node.selected}" bounds="${formatBounds(boundsOnScreen(capture, node))}"`
+    )
+}
+
+function xmlFormat(capture: Capture): NestedFormat {
+    return { leaf: (node) => nodeXml(capture, node), open: (node) => `${startTag(capture, node)}>`, close: () => "</node>" }
+}
+
+/** Writes one element as a dump would: one line with the 17 attributes of the UIAutomator format. */
+export function nodeXml(capture: Capture, node: UiNode): string {
+    return `${startTag(capture, node)} />`
+}
+
+/** Writes an element with all its descendants, indented. */
+export function subtreeXml(capture: Capture, node: UiNode): string {
+    return nestedLines(capture, node.slot, node.endSlot, 0, xmlFormat(capture)).join("\n")
+}
+
+/** Writes the whole capture as a UIAutomator dump. */
+export function hierarchyXml(capture: Capture): string {
+    const lines = nestedLines(capture, 0, capture.nodeCount, 1, xmlFormat(capture))
+    return ["<?xml version='1.0' encoding='UTF-8' standalone='yes' ?>", `<hierarchy rotation="${capture.rotation}">`].concat(lines, "</hierarchy>\n").join("\n")
+}

@@ -1,0 +1,113 @@
+import type { Capture } from "../capture"
+import type { UiNode } from "../node"
+import { childrenOf, parentOf } from "../relatives"
+import type { NamingField } from "../value-index"
+import { namingCondition, valueCondition, type Condition } from "./condition"
+
+/** `class` is for Appium and uiautomator2, where the class is the tag. `node` is for dumps, where every tag is `node`. */
+export type Dialect = "class" | "node"
+
+/** An XPath or a part of one, and whether it counts siblings anywhere. */
+export interface Path {
+    source: string
+    positional: boolean
+}
+
+const ANY = "*"
+const PLAIN_NAME = /^[A-Za-z_][\w-]*(\.[\w-]+)*$/
+
+/** A capture as one kind of tool sees it: which nodes there are, what their tags are, and so what a step selects. */
+export class ToolView {
+    private readonly tags = new Map<string, string>()
+    private readonly families = new Map<UiNode | null, UiNode[]>()
+    private readonly positionSteps = new Map<UiNode, string>()
+
+    constructor(
+        readonly capture: Capture,
+        readonly dialect: Dialect,
+        private readonly exposedOnly: boolean
+    ) {}
+
+    /** Tells whether the tool lists a node at all. */
+    has(node: UiNode): boolean {
+        return node.exposed || !this.exposedOnly
+    }
+
+    /** Returns the name test for a node, which is `*` where the tools disagree on its tag. */
+    tagOf({ className }: UiNode): string {
+        if (this.dialect === "node") return "node"
+        let tag = this.tags.get(className)
+        if (tag === undefined) {
+            const dotted = className.replace(/[$@#&]/g, ".")
+            this.tags.set(className, (tag = PLAIN_NAME.test(dotted) ? dotted : ANY))
+        }
+        return tag
+    }
+
+    /** Returns the children of a node, or the roots for null. */
+    childrenOf(parent: UiNode | null): readonly UiNode[] {
+        let children = this.families.get(parent)
+        if (!children) this.families.set(parent, (children = childrenOf(this.capture, parent).filter((child) => this.has(child))))
+        return children
+    }
+
+    /** Returns the node and its siblings. */
+    siblingsOf(node: UiNode): readonly UiNode[] {
+        return this.childrenOf(parentOf(this.capture, node))
+    }
+
+    /** Writes the step for a node if it would select none of the other candidates, or else returns null. */
+    stepAmong(node: UiNode, conditions: readonly Condition[], candidates: readonly UiNode[]): string | null {
+        const tag = this.tagOf(node)
+        for (const other of candidates) {
+            if (other === node || !this.has(other)) continue
+            const otherTag = this.tagOf(other)
+            // A tag that the tools disagree on may turn out to be any other.
+            if ((otherTag === tag || otherTag === ANY || tag === ANY) && conditions.every((condition) => condition.accepts(other))) return null
+        }
+        return conditions.length === 0 ? tag : `${tag}[${conditions.map((condition) => condition.source).join(" and ")}]`
+    }
+
+    /** Writes a step that tests some of a node's fields, if one selects it alone among its siblings or in the whole window. */
+    stepBy(node: UiNode, fields: readonly NamingField[], siblings?: readonly UiNode[]): string | null {
+        const conditions: Condition[] = []
+        let candidates = siblings ?? this.capture.nodes
+        for (const field of fields) {
+            // Appium reports a slider's value in place of its text.
+            if (field === "text" && node.rangeValue !== null && this.dialect === "class") return null
+            const condition = namingCondition(this.capture, node, field)
+            if (!condition) return null
+            conditions.push(condition)
+            if (!siblings && condition.candidates.length < candidates.length) candidates = condition.candidates
+        }
+        const step = this.stepAmong(node, conditions, candidates)
+        if (step || this.dialect === "class") return step
+        // In a dump the class is no tag, so it is tested as an attribute, and only where it is needed.
+        const byClass = valueCondition(node, "className")
+        return byClass && this.stepAmong(node, [byClass, ...conditions], candidates)
+    }
+
+    /** Writes `//tag[…]` on some of a node's fields, if that selects it alone. */
+    searchBy(node: UiNode, ...fields: NamingField[]): string | null {
+        const step = this.stepBy(node, fields)
+        return step && `//${step}`
+    }
+
+    /** Writes the step from a node's parent that counts siblings. */
+    positionStep(node: UiNode): string {
+        let step = this.positionSteps.get(node)
+        if (step !== undefined) return step
+        const siblings = this.siblingsOf(node)
+        const tag = this.tagOf(node)
+        let countable = tag !== ANY
+        let namesakes = 0
+        let before = 0
+        for (let sibling = siblings[0]; sibling !== node; sibling = siblings[++before]) {
+            const siblingTag = sibling.className === node.className ? tag : this.tagOf(sibling)
+            if (siblingTag === tag) namesakes++
+            else if (siblingTag === ANY) countable = false
+        }
+        this.positionSteps.set(node, (step = countable ? `${tag}[${namesakes + 1}]` : `${ANY}[${before + 1}]`))
+        return step
+    }
+}
