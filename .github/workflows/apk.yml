@@ -29,7 +29,7 @@ jobs:
               with:
                   distribution: temurin
                   java-version: 17
-            - run: npm ci
+            - run: npm run setup
             - run: npx expo prebuild --platform android --no-install
             - name: Build the release APK
               working-directory: android
