@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { buildCapture } from "../src/lib/hierarchy"
 import { snapshotOf } from "../src/preview/samples/sketch"
 

@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { hitTest, nodesAt } from ".."
 import { awkwardScreens, captureOf, screen, seeded, view, widget } from "../../../../test/made-screens"
 

@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { buildCapture, hierarchyJson, hierarchyXml, nodeXml, subtreeXml } from ".."
 import { flatten, readElements } from "../../../../scripts/check-dumps/tool-trees"
 import { anyText, awkwardScreens, captureOf, chain, inXml, screen, seeded, view, widget } from "../../../../test/made-screens"

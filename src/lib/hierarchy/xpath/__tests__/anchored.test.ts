@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { pathFor, xpathFor } from "../.."
 import { flatten, renderFor } from "../../../../../scripts/check-dumps/tool-trees"
 import { captureOf, elementOf, screen, seeded, view, widget } from "../../../../../test/made-screens"

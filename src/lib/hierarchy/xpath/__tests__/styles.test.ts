@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { xpathFor } from "../.."
 import { auditPaths } from "../../../../../scripts/check-dumps/audit"
 import { anyText, awkwardScreens, captureOf, elementOf, screen, seeded, view, widget } from "../../../../../test/made-screens"

@@ -1,0 +1,33 @@
+import { pathFor, type Capture, type Dialect, type UiNode, type XPathStyle } from "../hierarchy"
+
+/** An XPath on offer, with what a tester should know before pasting it. */
+export interface Locator {
+    style: XPathStyle
+    xpath: string
+    cautions: string[]
+}
+
+/** Each style's name on screen. */
+export const STYLE_TITLES: Record<XPathStyle, string> = { indexed: "Indexed", attributes: "Attributes", anchored: "Anchored", absolute: "Absolute" }
+
+const ORDER: XPathStyle[] = ["anchored", "attributes", "indexed", "absolute"]
+const APPIUM_DEFAULT_DEPTH = 70
+
+/** Returns a node's XPath in one style, with its cautions. */
+export function locatorFor(capture: Capture, node: UiNode, style: XPathStyle, dialect: Dialect): Locator {
+    const { source, positional } = pathFor(capture, node, style, dialect)
+    const cautions = [
+        positional && "Relies on a position",
+        positional && (style === "indexed" || style === "attributes") && "Holds for one window: uiautomator2 lists them all",
+        capture.incomplete && "Incomplete capture: it may match more",
+        dialect === "class" && !node.exposed && "Invisible: Appium will not find it by default",
+        dialect === "class" && node.depth >= APPIUM_DEFAULT_DEPTH && "Very deep: raise Appium's snapshotMaxDepth",
+    ]
+    return { style, xpath: source, cautions: cautions.filter((caution) => caution !== false) }
+}
+
+/** Lists a node's XPaths: the chosen style first, then those of the others that differ. */
+export function locatorsFor(capture: Capture, node: UiNode, chosen: XPathStyle, dialect: Dialect): Locator[] {
+    const all = [chosen, ...ORDER.filter((style) => style !== chosen)].map((style) => locatorFor(capture, node, style, dialect))
+    return all.filter((locator) => all.find(({ xpath }) => xpath === locator.xpath) === locator)
+}

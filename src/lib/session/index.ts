@@ -1,0 +1,73 @@
+import { buildCapture, type Capture, type UiNode } from "../hierarchy"
+import type { ActionName, ActionResult, Inspector, WindowChange } from "../inspector/types"
+import type { Cover } from "../overlay-host/types"
+import type { Settings } from "../settings"
+import { createStore, type Store } from "../store"
+import { offers, type ActionLog } from "./actions"
+import { afterChoice, afterTap, NO_SELECTION, type Point, type Selection } from "./selection"
+
+/** The latest capture and what the user has done with it. */
+export interface SessionState {
+    capture: Capture | null
+    window: "live" | WindowChange
+    selection: Selection
+    /** Newest first. */
+    log: readonly ActionLog[]
+}
+
+/** The inspection in progress, which the app and the overlay share. */
+export interface Session extends Store<SessionState> {
+    tap(point: Point, slop: number, covers: readonly Cover[]): void
+    select(node: UiNode): void
+    perform(node: UiNode, action: ActionName, text?: string): Promise<ActionResult>
+}
+
+const LONGEST_LOG = 50
+
+/** Makes the session, which follows the inspector's captures and keeps only the latest. */
+export function createSession(inspector: Inspector, settings: Store<Settings>): Session {
+    const store = createStore<SessionState>({ capture: null, window: "live", selection: NO_SELECTION, log: [] })
+    let { includeInvisible } = settings.get()
+    let actionCount = 0
+
+    const readCapture = (): Capture | null => {
+        const snapshot = inspector.captureWindow()
+        return snapshot && buildCapture(snapshot, { includeInvisible })
+    }
+    const startOver = (): void => store.update({ capture: readCapture(), window: "live", selection: NO_SELECTION, log: [] })
+
+    inspector.onCapture(startOver)
+    startOver()
+    inspector.onWindowChanged((change) => {
+        if (store.get().window !== "stale") store.update({ window: change })
+    })
+    settings.subscribe(() => {
+        if (includeInvisible === settings.get().includeInvisible) return
+        includeInvisible = !includeInvisible
+        const selectedId = store.get().selection.node?.id
+        const capture = readCapture()
+        store.update({ capture, selection: { ...NO_SELECTION, node: capture?.nodes.find(({ id }) => id === selectedId) ?? null } })
+    })
+
+    const attempt = async (node: UiNode, action: ActionName, text?: string): Promise<ActionResult> => {
+        const { capture, window } = store.get()
+        if (window === "stale" || node.captureId !== capture?.id) return "stale"
+        return offers(node, action, text) ? inspector.perform(node.id, action, text).catch(() => "refused") : "refused"
+    }
+
+    return {
+        get: store.get,
+        subscribe: store.subscribe,
+        tap(point, slop, covers) {
+            const { capture, selection } = store.get()
+            if (capture) store.update({ selection: afterTap(capture, selection, point, slop, covers) })
+        },
+        select: (node) => store.update({ selection: afterChoice(store.get().selection, node) }),
+        async perform(node, action, text) {
+            const result = await attempt(node, action, text)
+            const entry = { id: `a${++actionCount}`, nodeId: node.id, action, argument: node.password ? null : (text ?? null), result, at: new Date().toISOString() }
+            if (node.captureId === store.get().capture?.id) store.update({ log: [entry, ...store.get().log].slice(0, LONGEST_LOG) })
+            return result
+        },
+    }
+}
