@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from "react"
+import { useColorScheme } from "react-native"
+import { AppStateContext } from "../../context/AppStateContext"
+import { NoticeContext, type Notice } from "../../context/NoticeContext"
+import { PaletteContext } from "../../context/PaletteContext"
+import { useField } from "../../hooks/useStore"
+import type { AppState } from "../../lib/app-state"
+import { createSignal } from "../../lib/store"
+import { PALETTES } from "../../lib/tokens"
+
+/** Gives a React root its contexts. It shows nothing until the settings and the unlock are read, so that no default flashes by. */
+export function Providers({ state, children }: { state: AppState; children: ReactNode }): ReactNode {
+    const ready = useField(state.startup, "ready")
+    const palette = PALETTES[useColorScheme() === "dark" ? "dark" : "light"]
+    const [notices] = useState(createSignal<Notice>)
+    return (
+        <AppStateContext value={state}>
+            <PaletteContext value={palette}>
+                <NoticeContext value={notices}>{ready && children}</NoticeContext>
+            </PaletteContext>
+        </AppStateContext>
+    )
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { usePalette } from "../../context/PaletteContext"
+import { CORNER, GAP, tinted, type Tone } from "../../lib/tokens"
+import { AppText } from "./app-text"
+import { CircleAlertIcon, CircleCheckIcon } from "./icons"
+
+const styles = StyleSheet.create({
+    banner: { flexDirection: "row", alignItems: "center", gap: GAP.small, paddingHorizontal: GAP.medium, borderWidth: 1, borderRadius: CORNER.control },
+    message: { flex: 1, paddingVertical: GAP.small },
+})
+
+/** A message on a tinted ground, with room for a button at its end. */
+export function Banner({ tone, message, children }: { tone: Tone; message: string; children?: ReactNode }): ReactNode {
+    const colour = usePalette()[tone]
+    const Glyph = tone === "good" ? CircleCheckIcon : CircleAlertIcon
+    return (
+        <View role="alert" aria-live="polite" style={[styles.banner, tinted(colour)]}>
+            <Glyph size={16} color={colour} />
+            <AppText style={styles.message}>{message}</AppText>
+            {children}
+        </View>
+    )
+}

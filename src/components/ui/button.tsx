@@ -1,0 +1,58 @@
+import type { ReactNode } from "react"
+import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { paletteStyles, usePalette } from "../../context/PaletteContext"
+import { CORNER, GAP, tinted } from "../../lib/tokens"
+import { AppText } from "./app-text"
+import type { Icon } from "./icons"
+import { Touchable } from "./touchable"
+
+interface ButtonProps {
+    title: string
+    /** What a screen reader says, where the title alone is not enough. */
+    label?: string
+    onPress(): void
+    look?: keyof typeof COLOURS
+    icon?: Icon
+    disabled?: boolean
+    busy?: boolean
+}
+
+const COLOURS = { filled: "onAccent", tinted: "accent", outlined: "ink" } as const
+
+const useStyles = paletteStyles((palette) =>
+    StyleSheet.create({
+        // The face is lower than the target, so that stacked buttons need no gap between them.
+        target: { paddingVertical: GAP.tiny },
+        face: {
+            flexGrow: 1,
+            flexDirection: "row",
+            alignItems: "center",
+            justifyContent: "center",
+            gap: 6,
+            paddingHorizontal: 10,
+            paddingVertical: GAP.tiny,
+            borderWidth: 1,
+            borderRadius: CORNER.control,
+        },
+        filled: { backgroundColor: palette.accent, borderColor: palette.accent },
+        tinted: tinted(palette.accent),
+        outlined: { borderColor: palette.strongLine },
+        title: { flexShrink: 1, textAlign: "center" },
+    })
+)
+
+/** A button with a title. In a `ButtonBar` it shares out the width. */
+export function Button({ title, label = title, onPress, look = "outlined", icon: Glyph, disabled, busy }: ButtonProps): ReactNode {
+    const styles = useStyles()
+    const colour = usePalette()[COLOURS[look]]
+    return (
+        <Touchable label={label} onPress={onPress} disabled={disabled || busy} aria-busy={busy} style={styles.target}>
+            <View style={[styles.face, styles[look]]}>
+                {busy ? <ActivityIndicator size="small" color={colour} /> : Glyph && <Glyph size={16} color={colour} />}
+                <AppText colour={COLOURS[look]} style={styles.title}>
+                    {title}
+                </AppText>
+            </View>
+        </Touchable>
+    )
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import { usePalette } from "../../context/PaletteContext"
+import type { Icon } from "./icons"
+import { Touchable } from "./touchable"
+
+interface IconButtonProps {
+    label: string
+    icon: Icon
+    onPress(): void
+    colour?: "ink" | "faded" | "accent"
+    disabled?: boolean
+}
+
+const styles = StyleSheet.create({ target: { alignItems: "center", justifyContent: "center" } })
+
+/** A button that shows only an icon. */
+export function IconButton({ label, icon: Glyph, onPress, colour = "ink", disabled }: IconButtonProps): ReactNode {
+    return (
+        <Touchable label={label} onPress={onPress} disabled={disabled} style={styles.target}>
+            <Glyph size={18} color={usePalette()[colour]} />
+        </Touchable>
+    )
+}

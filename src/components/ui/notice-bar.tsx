@@ -1,0 +1,35 @@
+import { useContext, useEffect, useState, type ReactNode } from "react"
+import { StyleSheet, View, type ViewStyle } from "react-native"
+import { NoticeContext, type Notice } from "../../context/NoticeContext"
+import { paletteStyles } from "../../context/PaletteContext"
+import { CORNER, GAP } from "../../lib/tokens"
+import { Banner } from "./banner"
+
+const SHORTEST_MS = { good: 1500, error: 5000 }
+const MS_PER_CHARACTER = 35
+
+const useStyles = paletteStyles((palette) =>
+    StyleSheet.create({ bar: { position: "absolute", left: GAP.large, right: GAP.large, pointerEvents: "none", backgroundColor: palette.sheet, borderRadius: CORNER.control } })
+)
+
+/** Shows the latest notice for a moment. Taps pass through it. */
+export function NoticeBar({ place }: { place: Pick<ViewStyle, "top" | "bottom"> }): ReactNode {
+    const styles = useStyles()
+    const notices = useContext(NoticeContext)
+    const [notice, setNotice] = useState<Notice | null>(null)
+
+    useEffect(() => notices.subscribe(setNotice), [notices])
+    useEffect(() => {
+        if (!notice) return
+        const timer = setTimeout(() => setNotice(null), SHORTEST_MS[notice.tone] + notice.message.length * MS_PER_CHARACTER)
+        return () => clearTimeout(timer)
+    }, [notice])
+
+    return (
+        notice && (
+            <View style={[styles.bar, place]}>
+                <Banner {...notice} />
+            </View>
+        )
+    )
+}

@@ -1,0 +1,65 @@
+import { useCallback, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { ActionsPanel } from "../components/ActionsPanel"
+import { DetailsPanel } from "../components/DetailsPanel"
+import { TreePanel } from "../components/TreePanel"
+import { IconButton } from "../components/ui/icon-button"
+import { XIcon } from "../components/ui/icons"
+import { TitleBar } from "../components/ui/title-bar"
+import { useAppState } from "../context/AppStateContext"
+import type { Gate } from "../hooks/useGate"
+import { useStore } from "../hooks/useStore"
+import type { PanelName } from "../lib/app-state/routes"
+import { kindOf } from "../lib/describe/names"
+import type { Capture, UiNode } from "../lib/hierarchy"
+import type { Typing } from "./useTyping"
+
+interface PanelsProps {
+    capture: Capture
+    panels: readonly PanelName[]
+    gate: Gate
+    typing: Typing
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    beneath: { opacity: 0, pointerEvents: "none" },
+})
+
+/** Details, Tree and Actions inside the overlay. Those beneath the top one stay mounted, so going back finds them as they were. */
+export function Panels({ capture, panels, gate, typing }: PanelsProps): ReactNode {
+    const { session, routes, services } = useAppState()
+    const { selection, log } = useStore(session)
+    const { node } = selection
+    const top = panels[panels.length - 1]
+
+    const openDetails = useCallback(
+        (chosen: UiNode) => {
+            session.select(chosen)
+            routes.openPanel("details")
+        },
+        [session, routes]
+    )
+
+    const body = (panel: PanelName): ReactNode => {
+        if (panel === "tree")
+            return <TreePanel key={`${capture.id} ${capture.nodeCount}`} capture={capture} selected={node} onOpen={openDetails} onTyping={(on) => (on ? typing.start() : typing.stop())} />
+        if (!node) return null
+        if (panel === "details") return <DetailsPanel capture={capture} node={node} gate={gate} onHighlight={routes.closePanels} onActions={() => routes.openPanel("actions")} />
+        return <ActionsPanel key={node.id} node={node} log={log} onTyping={typing.start} onPerform={(action, text) => typing.stop().then(() => session.perform(node, action, text))} />
+    }
+
+    const title = top === "tree" || !node ? "Tree" : `${top === "details" ? "Details" : "Actions"} · ${kindOf(node)}`
+    return (
+        <>
+            <TitleBar title={title} onBack={routes.closePanel} end={<IconButton label="Close" icon={XIcon} onPress={services.host.close} />} />
+            <View style={styles.fill}>
+                {panels.map((panel) => (
+                    <View key={panel} aria-hidden={panel !== top} style={[StyleSheet.absoluteFill, panel !== top && styles.beneath]}>
+                        {body(panel)}
+                    </View>
+                ))}
+            </View>
+        </>
+    )
+}

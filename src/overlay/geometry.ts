@@ -1,0 +1,63 @@
+import type { Bounds } from "../lib/hierarchy"
+import type { HostState } from "../lib/overlay-host/types"
+import type { Point } from "../lib/session/selection"
+
+/** The overlay's size in its own layout units, and how those map to screen pixels. */
+export interface Frame extends Pick<HostState, "originX" | "originY" | "scale"> {
+    width: number
+    height: number
+}
+
+/** The edge that the sheet is docked to: top or bottom when upright, left or right in landscape. */
+export type Dock = "start" | "end"
+
+/** The most of the screen that the sheet takes. It is under half, so that one of the two edges always leaves a small element in view. */
+export const SHEET_SHARE = 0.46
+
+const LABEL_HEIGHT = 22
+const LABEL_WIDTH = 130
+
+/** Converts a place in the overlay to screen pixels. */
+export function toScreen({ originX, originY, scale }: Frame, x: number, y: number): Point {
+    // A touch reaches JavaScript divided by the density as a 32-bit float, and may come back a hair short of its pixel.
+    const HAIR = 0.001
+    return { x: Math.floor(x * scale + originX + HAIR), y: Math.floor(y * scale + originY + HAIR) }
+}
+
+function toLocal({ originX, originY, scale }: Frame, { left, top, right, bottom }: Bounds): Bounds {
+    return { left: (left - originX) / scale, top: (top - originY) / scale, right: (right - originX) / scale, bottom: (bottom - originY) / scale }
+}
+
+/** Returns the SVG view box in which one unit is one screen pixel. */
+export function viewBoxOf({ originX, originY, scale, width, height }: Frame): string {
+    return `${originX} ${originY} ${width * scale} ${height * scale}`
+}
+
+/** Tells whether the sheet docks to the sides. */
+export function isLandscape({ width, height }: Frame): boolean {
+    return width > height
+}
+
+/** Returns the other edge. */
+export function opposite(dock: Dock): Dock {
+    return dock === "start" ? "end" : "start"
+}
+
+/** Chooses the edge that hides less of an element. The sheet stays put unless moving clearly helps. */
+export function dockClearOf(frame: Frame, bounds: Bounds, current: Dock): Dock {
+    const { left, top, right, bottom } = toLocal(frame, bounds)
+    const [from, to, length] = isLandscape(frame) ? [left, right, frame.width] : [top, bottom, frame.height]
+    const overlap = (start: number, end: number): number => Math.max(0, Math.min(to, end) - Math.max(from, start))
+    const hidden = { start: overlap(0, length * SHEET_SHARE), end: overlap(length * (1 - SHEET_SHARE), length) }
+    return hidden[current] > 1.5 * hidden[opposite(current)] ? opposite(current) : current
+}
+
+/** Places the size label just outside an element, on the side away from the sheet where there is room, and always on screen. */
+export function labelPlace(frame: Frame, bounds: Bounds, dock: Dock): { left: number; top: number } {
+    const { left, top, bottom } = toLocal(frame, bounds)
+    const above = top - LABEL_HEIGHT - 2
+    const below = bottom + 4
+    const lowest = frame.height - LABEL_HEIGHT
+    const fitting = (dock === "end" ? [above, below] : [below, above]).find((y) => y >= 0 && y <= lowest)
+    return { left: Math.max(0, Math.min(left, frame.width - LABEL_WIDTH)), top: fitting ?? (dock === "end" ? 0 : lowest) }
+}

@@ -1,0 +1,34 @@
+import { useEffect, useState } from "react"
+import { Keyboard } from "react-native"
+import type { PanelName } from "../lib/app-state/routes"
+import type { OverlayHost } from "../lib/overlay-host/types"
+
+/** Whether a field in the overlay has the keyboard. */
+export interface Typing {
+    active: boolean
+    start(): void
+    /** Resolves once the window is back to its full size, which an action has to wait for. */
+    stop(): Promise<void>
+}
+
+/** Keeps the window's input mode in step with the top panel and its keyboard. Leaving a panel ends its typing. */
+export function useTyping(host: OverlayHost, top: PanelName | undefined): Typing {
+    const [typingIn, setTypingIn] = useState<PanelName | null>(null)
+    if (typingIn && typingIn !== top) setTypingIn(null)
+    const active = typingIn === top
+    const mode = active ? "typing" : top ? "panel" : "picking"
+
+    useEffect(() => {
+        void host.setInputMode(mode)
+        return mode === "typing" ? Keyboard.dismiss : undefined
+    }, [host, mode])
+
+    return {
+        active,
+        start: () => setTypingIn(top ?? null),
+        stop() {
+            setTypingIn(null)
+            return host.setInputMode("panel")
+        },
+    }
+}
