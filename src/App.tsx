@@ -1,0 +1,44 @@
+import { StatusBar } from "expo-status-bar"
+import { useEffect, type ReactNode } from "react"
+import { StyleSheet } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context"
+import { Providers } from "./components/Providers"
+import { NoticeBar } from "./components/ui/notice-bar"
+import { useAppState } from "./context/AppStateContext"
+import type { AppState } from "./lib/app-state"
+import { Navigation } from "./navigation"
+
+const ABOVE_TAB_BAR = 72
+
+const styles = StyleSheet.create({ root: { flex: 1 } })
+
+function Launched(): ReactNode {
+    const { settings, exportFiles } = useAppState()
+    const { bottom } = useSafeAreaInsets()
+
+    // The bundle also loads for the overlay alone, which is no launch.
+    useEffect(() => {
+        void settings.change({ launchCount: settings.get().launchCount + 1 })
+        void exportFiles.load()
+    }, [settings, exportFiles])
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <StatusBar style="auto" />
+            <Navigation />
+            <NoticeBar place={{ bottom: bottom + ABOVE_TAB_BAR }} />
+        </GestureHandlerRootView>
+    )
+}
+
+/** The root of the app's own screens. */
+export function App({ state }: { state: AppState }): ReactNode {
+    return (
+        <Providers state={state}>
+            <SafeAreaProvider>
+                <Launched />
+            </SafeAreaProvider>
+        </Providers>
+    )
+}

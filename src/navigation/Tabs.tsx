@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import type { ReactNode } from "react"
+import { PixelRatio } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { FileCodeIcon, HouseIcon, ListTreeIcon, SettingsIcon } from "../components/ui/icons"
+import { usePalette } from "../context/PaletteContext"
+import { LETTERING } from "../lib/tokens"
+import { Exports } from "../pages/Exports"
+import { Home } from "../pages/Home"
+import { Settings } from "../pages/Settings"
+import { Tree } from "../pages/Tree"
+
+const Tab = createBottomTabNavigator()
+const TABS = [
+    { name: "Home", page: Home, Glyph: HouseIcon },
+    { name: "Tree", page: Tree, Glyph: ListTreeIcon },
+    { name: "Exports", page: Exports, Glyph: FileCodeIcon },
+    { name: "Settings", page: Settings, Glyph: SettingsIcon },
+]
+
+/** The four tabs. The bar grows with the system's text size. */
+export function Tabs(): ReactNode {
+    const height = 42 + LETTERING.fine.lineHeight * PixelRatio.getFontScale() + useSafeAreaInsets().bottom
+    return (
+        <Tab.Navigator
+            screenOptions={{
+                headerShown: false,
+                tabBarHideOnKeyboard: true,
+                tabBarLabelPosition: "below-icon",
+                tabBarLabelStyle: LETTERING.fine,
+                tabBarInactiveTintColor: usePalette().faded,
+                tabBarStyle: { height, elevation: 0 },
+            }}
+        >
+            {TABS.map(({ name, page, Glyph }) => (
+                <Tab.Screen key={name} name={name} component={page} options={{ tabBarAccessibilityLabel: `${name} tab`, tabBarIcon: ({ color }) => <Glyph size={20} color={color} /> }} />
+            ))}
+        </Tab.Navigator>
+    )
+}

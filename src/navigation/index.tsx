@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer, StackActions, useNavigationContainerRef } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { useEffect, useMemo, useState, type ReactNode } from "react"
+import { useAppState } from "../context/AppStateContext"
+import { usePalette } from "../context/PaletteContext"
+import { useField } from "../hooks/useStore"
+import { Details } from "../pages/Details"
+import { Onboarding } from "../pages/Onboarding"
+import { Rating } from "../pages/Rating"
+import { Rename } from "../pages/Rename"
+import { Unlock } from "../pages/Unlock"
+import { Viewer } from "../pages/Viewer"
+import type { ScreenParams } from "./routes"
+import { Tabs } from "./Tabs"
+
+const Stack = createNativeStackNavigator<ScreenParams>()
+
+/** The app's screens. Onboarding lies over the tabs when the app starts with the service off. */
+export function Navigation(): ReactNode {
+    const { service, routes } = useAppState()
+    const { scheme, accent, page, card, ink, line } = usePalette()
+    const theme = useMemo(
+        () => ({ ...DefaultTheme, dark: scheme === "dark", colors: { primary: accent, notification: accent, background: page, card, text: ink, border: line } }),
+        [scheme, accent, page, card, ink, line]
+    )
+    const navigator = useNavigationContainerRef<ScreenParams>()
+    const [initialState] = useState(() => ({ routes: service.get().state === "on" ? [{ name: "Tabs" }] : [{ name: "Tabs" }, { name: "Onboarding" }] }))
+    const [ready, setReady] = useState(false)
+    const unlockWanted = useField(routes, "unlockWanted")
+
+    useEffect(() => {
+        if (!ready || !unlockWanted) return
+        // Whatever lay over the tabs belongs to an earlier visit, and no prompt may show beneath or over Unlock.
+        navigator.dispatch(StackActions.popTo("Tabs"))
+        navigator.navigate("Unlock", { fromOverlay: true })
+        routes.unlockShown()
+    }, [ready, unlockWanted, routes, navigator])
+
+    return (
+        <NavigationContainer ref={navigator} theme={theme} initialState={initialState} documentTitle={{ enabled: false }} onReady={() => setReady(true)}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tabs" component={Tabs} />
+                <Stack.Screen name="Onboarding" component={Onboarding} />
+                <Stack.Screen name="Details" component={Details} />
+                <Stack.Screen name="Viewer" component={Viewer} />
+                <Stack.Screen name="Unlock" component={Unlock} />
+                <Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
+                    <Stack.Screen name="Rename" component={Rename} />
+                    <Stack.Screen name="Rating" component={Rating} />
+                </Stack.Group>
+            </Stack.Navigator>
+        </NavigationContainer>
+    )
+}

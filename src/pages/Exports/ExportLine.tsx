@@ -1,0 +1,52 @@
+import { lightFormat } from "date-fns/lightFormat"
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { Swipeable } from "react-native-gesture-handler"
+import { AppText } from "../../components/ui/app-text"
+import { IconButton } from "../../components/ui/icon-button"
+import { PencilIcon, Share2Icon } from "../../components/ui/icons"
+import { Touchable } from "../../components/ui/touchable"
+import { paletteStyles } from "../../context/PaletteContext"
+import { formatSize, type ExportFile } from "../../lib/exports"
+import { CORNER, GAP } from "../../lib/tokens"
+
+interface ExportLineProps {
+    file: ExportFile
+    onOpen(): void
+    onRename(): void
+    onShare(): void
+    onDelete(): void
+}
+
+const useStyles = paletteStyles((palette) =>
+    StyleSheet.create({
+        card: { marginHorizontal: GAP.large, marginBottom: GAP.small, borderWidth: 1, borderColor: palette.line, borderRadius: CORNER.card, overflow: "hidden" },
+        line: { flexDirection: "row", alignItems: "center", backgroundColor: palette.card },
+        words: { flex: 1, gap: 2, paddingVertical: 14, paddingLeft: GAP.large },
+        delete: { justifyContent: "center", paddingHorizontal: GAP.wide, backgroundColor: palette.error },
+    })
+)
+
+/** One saved export. A swipe to the left uncovers Delete. */
+export function ExportLine({ file, onOpen, onRename, onShare, onDelete }: ExportLineProps): ReactNode {
+    const styles = useStyles()
+    const deleteButton = (): ReactNode => (
+        <Touchable label={`Delete ${file.name}`} onPress={onDelete} style={styles.delete}>
+            <AppText colour="onAccent">Delete</AppText>
+        </Touchable>
+    )
+    return (
+        <Swipeable renderRightActions={deleteButton} overshootRight={false} containerStyle={styles.card}>
+            <View style={styles.line}>
+                <Touchable label={`Open ${file.name}`} onPress={onOpen} accessibilityActions={[{ name: "delete", label: "Delete" }]} onAccessibilityAction={onDelete} style={styles.words}>
+                    <AppText>{file.name}</AppText>
+                    <AppText kind="fine" colour="faded">
+                        {`${file.format.toUpperCase()} · ${formatSize(file.sizeBytes)} · ${lightFormat(file.createdAt, "yyyy-MM-dd HH:mm")}\n${file.packageName || "Unknown app"}`}
+                    </AppText>
+                </Touchable>
+                <IconButton label={`Rename ${file.name}`} icon={PencilIcon} colour="faded" onPress={onRename} />
+                <IconButton label={`Share ${file.name}`} icon={Share2Icon} colour="faded" onPress={onShare} />
+            </View>
+        </Swipeable>
+    )
+}

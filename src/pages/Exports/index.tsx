@@ -1,0 +1,88 @@
+import { useState, type ReactElement, type ReactNode } from "react"
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native"
+import { AppText } from "../../components/ui/app-text"
+import { Button } from "../../components/ui/button"
+import { ButtonBar } from "../../components/ui/button-bar"
+import { EmptyState } from "../../components/ui/empty-state"
+import { LockIcon } from "../../components/ui/icons"
+import { Page } from "../../components/ui/page"
+import { useAppState } from "../../context/AppStateContext"
+import { useAttempt } from "../../hooks/useAttempt"
+import { useField, useStore } from "../../hooks/useStore"
+import { countOf } from "../../lib/describe/names"
+import type { ExportFile, ExportFormat } from "../../lib/exports"
+import { GAP } from "../../lib/tokens"
+import { usePageGate, useScreens } from "../../navigation/routes"
+import { ExportLine } from "./ExportLine"
+
+const FORMATS: ExportFormat[] = ["xml", "json"]
+
+const styles = StyleSheet.create({ header: { gap: GAP.tiny, paddingHorizontal: GAP.large, paddingBottom: GAP.medium } })
+
+/** Saves the latest capture, and lists what has been saved. */
+export function Exports(): ReactNode {
+    const { session, exportFiles } = useAppState()
+    const capture = useField(session, "capture")
+    const { status, items } = useStore(exportFiles)
+    const screens = useScreens()
+    const gate = usePageGate()
+    const attempt = useAttempt()
+    const [saving, setSaving] = useState<ExportFormat | null>(null)
+    const exportable = capture?.nodeCount ? capture : null
+
+    const save = async (format: ExportFormat): Promise<void> => {
+        if (!exportable) return
+        setSaving(format)
+        await attempt(exportFiles.create(exportable, format), "Could not save the export. Check the free storage and try again.")
+        setSaving(null)
+    }
+
+    const header = (
+        <View style={styles.header}>
+            <AppText kind="fine" colour="faded">
+                {exportable
+                    ? `Current capture: ${exportable.packageName}, ${countOf(exportable.nodeCount, "element")}${exportable.incomplete ? ", incomplete" : ""}`
+                    : "Capture a screen to export it."}
+            </AppText>
+            <ButtonBar>
+                {FORMATS.map((format) => (
+                    <Button
+                        key={format}
+                        title={`Export ${format.toUpperCase()}`}
+                        look="tinted"
+                        icon={gate.locked ? LockIcon : undefined}
+                        busy={saving === format}
+                        disabled={!gate.locked && (!exportable || saving !== null)}
+                        onPress={() => gate.pass(() => save(format))}
+                    />
+                ))}
+            </ButtonBar>
+        </View>
+    )
+
+    const empty = {
+        loading: <ActivityIndicator aria-label="Loading exports" />,
+        ready: <EmptyState title="No exports yet" advice="An export keeps a whole screen after the next capture replaces it. Swipe one to the left to delete it." />,
+        failed: (
+            <EmptyState title="Could not read the exports" advice="The files are untouched.">
+                <Button title="Try again" onPress={exportFiles.load} />
+            </EmptyState>
+        ),
+    }[status]
+
+    const line = ({ item: file }: { item: ExportFile }): ReactElement => (
+        <ExportLine
+            file={file}
+            onOpen={() => gate.pass(() => screens.navigate("Viewer", { file }))}
+            onRename={() => screens.navigate("Rename", { file })}
+            onShare={() => attempt(exportFiles.share(file), "Could not share the export.")}
+            onDelete={() => attempt(exportFiles.remove(file), "Could not delete the export.")}
+        />
+    )
+
+    return (
+        <Page tab title="Exports">
+            <FlatList data={items} renderItem={line} ListHeaderComponent={header} ListEmptyComponent={empty} />
+        </Page>
+    )
+}

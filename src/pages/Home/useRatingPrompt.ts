@@ -1,0 +1,26 @@
+import { useIsFocused } from "@react-navigation/native"
+import { useEffect } from "react"
+import { useAppState } from "../../context/AppStateContext"
+import { useField, useStore } from "../../hooks/useStore"
+import { isRatingDue } from "../../lib/rating"
+import { useScreens } from "../../navigation/routes"
+
+/** Opens the rating dialog over Home when it is due. React Native's own app state says "active" during an inspection, so the host is asked instead. */
+export function useRatingPrompt(): void {
+    const { settings, service, routes, services } = useAppState()
+    const screens = useScreens()
+    const focused = useIsFocused()
+    const { open, appInFront } = useStore(services.host.state)
+    const launcherActive = useField(service, "launcherActive")
+    const unlockWanted = useField(routes, "unlockWanted")
+    const launchCount = useField(settings, "launchCount")
+
+    useEffect(() => {
+        const now = new Date()
+        // The navigator knows of a change of screen before `focused` does.
+        const onHome = focused && screens.isFocused() && appInFront && !unlockWanted
+        if (!isRatingDue(settings.get(), { now, onHome, inspecting: open, launcherActive })) return
+        void settings.change({ lastRatingPromptAt: now.toISOString(), ratingState: "dismissed" })
+        screens.navigate("Rating")
+    }, [settings, screens, focused, open, appInFront, launcherActive, unlockWanted, launchCount])
+}

@@ -1,0 +1,23 @@
+import { useRef, type ReactNode } from "react"
+import { WebView } from "react-native-webview"
+import type { ViewerFrameProps } from "./messages"
+import { VIEWER_PAGE } from "./page.generated"
+
+const SOURCE = { html: VIEWER_PAGE }
+
+/** Holds the viewer's page on the phone. Every address passes the whitelist only to be refused, since one that failed it would open in the browser. */
+export function Frame({ onReady }: ViewerFrameProps): ReactNode {
+    const view = useRef<WebView>(null)
+    return (
+        <WebView
+            ref={view}
+            aria-label="File contents"
+            source={SOURCE}
+            originWhitelist={["*"]}
+            onShouldStartLoadWithRequest={() => false}
+            domStorageEnabled={false}
+            onLoad={() => onReady((message) => view.current?.postMessage(JSON.stringify(message)))}
+            style={{ backgroundColor: "transparent" }}
+        />
+    )
+}

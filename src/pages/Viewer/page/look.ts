@@ -1,0 +1,30 @@
+import { HighlightStyle, syntaxHighlighting } from "@codemirror/language"
+import type { Extension } from "@codemirror/state"
+import { EditorView } from "@codemirror/view"
+import { tags } from "@lezer/highlight"
+import { tinted, type Palette } from "../../../lib/tokens/palette"
+
+/** Dresses the editor in the app's colours. */
+export function lookOf(palette: Palette): Extension {
+    const syntax = HighlightStyle.define([
+        { tag: [tags.tagName, tags.angleBracket], color: palette.codeTag },
+        { tag: [tags.attributeName, tags.propertyName], color: palette.codeAttribute },
+        { tag: [tags.attributeValue, tags.string], color: palette.codeString },
+        { tag: [tags.number, tags.bool, tags.null], color: palette.codeNumber },
+    ])
+    const frame = EditorView.theme(
+        {
+            "&": { height: "100vh", color: palette.ink, backgroundColor: palette.card, fontSize: "13px" },
+            "&.cm-focused": { outline: "none" },
+            ".cm-scroller": { lineHeight: "28px" },
+            ".cm-gutters": { color: palette.faded, backgroundColor: palette.page, borderColor: palette.line },
+            ".cm-foldGutter span": { display: "block", width: "32px", textAlign: "center", fontSize: "16px" },
+            ".cm-foldPlaceholder": { ...tinted(palette.accent), color: palette.accent, padding: "0 8px" },
+            ".cm-panels": { display: "none" },
+            ".cm-searchMatch": { backgroundColor: tinted(palette.warning).borderColor },
+            ".cm-searchMatch-selected": { backgroundColor: tinted(palette.accent).borderColor, outline: `1px solid ${palette.accent}` },
+        },
+        { dark: palette.scheme === "dark" }
+    )
+    return [frame, syntaxHighlighting(syntax)]
+}
