@@ -1,0 +1,27 @@
+import { existsSync } from "node:fs"
+import { delimiter, join } from "node:path"
+import { chromium, type Browser, type Locator, type Page } from "playwright-core"
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"]
+
+/** Starts the Chromium that the CHROMIUM variable names, or else the one on the PATH. */
+export function launchChromium(): Promise<Browser> {
+    const onPath = (process.env.PATH ?? "").split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path))
+    if (!executablePath) throw new Error("Chromium was not found. Install it, or set CHROMIUM to its path.")
+    return chromium.launch({ executablePath, args: ["--disable-quic", "--disable-background-networking"] })
+}
+
+/** Finds a control of the preview by its exact accessible name. */
+export function control(page: Page, name: string | RegExp): Locator {
+    return page.getByLabel(name, { exact: true }).filter({ visible: true }).last()
+}
+
+/** Returns where a pixel of the inspected screen is on the page. */
+export async function placeOf(page: Page, x: number, y: number, screenWidth = 1080): Promise<[number, number]> {
+    const app = page.getByTestId("other-app")
+    await app.scrollIntoViewIfNeeded()
+    const box = await app.boundingBox()
+    if (!box) throw new Error("No other app is in front.")
+    return [box.x + (x * box.width) / screenWidth, box.y + (y * box.width) / screenWidth]
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react"
+import { StyleSheet, Text, View, type ViewStyle } from "react-native"
+import { shortClass, type UiNode } from "../../lib/hierarchy"
+
+/** The colours of the pretend app, which are on purpose not Nodepick's. */
+export interface Paint {
+    ground: string
+    ink: string
+    soft: string
+    edge: string
+    brand: string
+}
+
+interface DrawnNodeProps {
+    node: UiNode
+    scale: number
+    paint: Paint
+}
+
+const styles = StyleSheet.create({
+    box: { position: "absolute", flexDirection: "row", alignItems: "center", gap: 10, overflow: "hidden" },
+    centred: { justifyContent: "center" },
+    words: { flexShrink: 1, fontFamily: "Roboto, system-ui, sans-serif" },
+    tick: { width: 18, height: 18, borderWidth: 2, borderRadius: 3 },
+    track: { flex: 1, height: 4, borderRadius: 2 },
+})
+
+/** A dump has no font sizes, so this takes the largest at which the words fill no more than their box. */
+function fittingSize(words: string, width: number, height: number, largest: number): number {
+    const oneLine = Math.min(height * 0.76, width / (words.length * 0.54))
+    const wrapped = Math.min(height / 2.5, Math.sqrt((width * height) / (words.length * 0.85)), 14)
+    return Math.max(6, Math.min(largest, Math.max(oneLine, wrapped)))
+}
+
+function lookOf(node: UiNode, kind: string, { soft, edge, brand }: Paint): ViewStyle {
+    if (node.editable) return { borderWidth: node.focused ? 2 : 1, borderColor: node.focused ? brand : edge, borderRadius: 6, paddingHorizontal: 12 }
+    if (/Image/.test(kind)) return { backgroundColor: soft, borderRadius: 20, justifyContent: "center" }
+    if (kind === "Button" && node.text) return { backgroundColor: brand, borderRadius: 24, justifyContent: "center" }
+    if (node.checkable || kind === "TextView" || kind === "SeekBar") return node.text ? {} : styles.centred
+    return node.clickable ? { borderWidth: 1, borderColor: soft } : {}
+}
+
+/** Tells whether a node leaves any mark on the screen. */
+export function isDrawn(node: UiNode): boolean {
+    return node.text !== null || node.clickable || node.checkable || (node.childCount === 0 && (node.contentDesc !== null || /Image|SeekBar/.test(node.className)))
+}
+
+/** A rough likeness of one node, from its class, bounds and text alone. */
+export function DrawnNode({ node, scale, paint }: DrawnNodeProps): ReactNode {
+    const { left, top, right, bottom } = node.bounds
+    const box = { left: left / scale, top: top / scale, width: (right - left) / scale, height: (bottom - top) / scale }
+    const kind = shortClass(node.className)
+    const words = kind === "SeekBar" ? null : (node.text ?? (node.childCount === 0 ? (node.contentDesc ?? node.hintText) : null))?.slice(0, 400)
+    const filled = kind === "Button" && node.text !== null
+    const largest = kind === "TextView" && box.height < 40 ? 26 : /Image/.test(kind) ? 11 : 15
+    const colour = filled ? paint.ground : node.clickable && kind === "TextView" ? paint.brand : paint.ink
+    return (
+        <View style={[styles.box, box, lookOf(node, kind, paint)]}>
+            {node.checkable && <View style={[styles.tick, { borderColor: node.checked ? paint.brand : paint.edge, backgroundColor: node.checked ? paint.brand : undefined }]} />}
+            {kind === "SeekBar" && <View style={[styles.track, { backgroundColor: paint.brand }]} />}
+            {words ? (
+                <Text style={[styles.words, { color: colour, fontSize: fittingSize(words, box.width, box.height, largest), textAlign: /Image/.test(kind) ? "center" : "left" }]}>{words}</Text>
+            ) : null}
+        </View>
+    )
+}

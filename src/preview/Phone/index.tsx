@@ -1,0 +1,81 @@
+import { memo, useLayoutEffect, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { App } from "../../App"
+import { CrosshairIcon } from "../../components/ui/icons"
+import { Touchable } from "../../components/ui/touchable"
+import { paletteStyles, usePalette } from "../../context/PaletteContext"
+import { useField, useStore } from "../../hooks/useStore"
+import { CORNER, GAP } from "../../lib/tokens"
+import { InspectOverlay } from "../../overlay"
+import type { Rig } from "../rig"
+import { OtherApp } from "./OtherApp"
+import { SystemScreen } from "./SystemScreen"
+
+const SHORT_SIDE = 360
+const LONG_SIDE = { least: 600, greatest: 800 }
+
+const SteadyApp = memo(App)
+const SteadyOverlay = memo(InspectOverlay)
+
+const useStyles = paletteStyles((palette) =>
+    StyleSheet.create({
+        phone: { overflow: "hidden", backgroundColor: palette.page, outlineWidth: 1, outlineStyle: "solid", outlineColor: palette.strongLine },
+        layer: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
+        hidden: { display: "none" },
+        centred: { alignItems: "center", justifyContent: "center" },
+        launcher: { position: "absolute", right: GAP.small, top: "40%" },
+        disc: { borderRadius: CORNER.round, backgroundColor: palette.accent },
+    })
+)
+
+/** A phone-sized frame with the app, the other app, the launcher and the overlay in it. It turns with a landscape screen. */
+export function Phone({ rig, room }: { rig: Rig; room: { width: number; height: number } }): ReactNode {
+    const styles = useStyles()
+    const { onAccent } = usePalette()
+    const { inspector, host, state } = rig
+    const { screen, systemPage, launcherActive, launcherSizeDp } = useStore(inspector.phone)
+    const open = useField(host.state, "open")
+    const appInFront = useField(host.state, "appInFront")
+
+    const { screenWidth, screenHeight } = screen
+    const landscape = screenWidth > screenHeight * 1.3 && room.width >= LONG_SIDE.least
+    const longSide = Math.max(LONG_SIDE.least, Math.min(LONG_SIDE.greatest, landscape ? room.width : room.height))
+    const [width, height] = landscape ? [longSide, SHORT_SIDE] : [SHORT_SIDE, longSide]
+    const scale = Math.max(screenWidth / width, screenHeight / height) || 1
+
+    // The screen is centred in the frame, so the frame's corner lies outside it.
+    useLayoutEffect(
+        () => host.state.update({ scale, originX: (screenWidth - width * scale) / 2, originY: (screenHeight - height * scale) / 2 }),
+        [host, scale, screenWidth, screenHeight, width, height]
+    )
+
+    return (
+        <View testID="phone" style={[styles.phone, { width, height }]}>
+            <View style={[styles.layer, (!appInFront || systemPage !== null) && styles.hidden]}>
+                <SteadyApp state={state} />
+            </View>
+            {appInFront && systemPage && (
+                <View style={styles.layer}>
+                    <SystemScreen inspector={inspector} page={systemPage} />
+                </View>
+            )}
+            {!appInFront && (
+                <View style={[styles.layer, styles.centred]}>
+                    <OtherApp screen={screen} scale={scale} />
+                </View>
+            )}
+            {launcherActive && !appInFront && !open && (
+                <Touchable label="Inspect this screen" onPress={() => inspector.capture("launcher")} style={[styles.launcher, styles.centred]}>
+                    <View testID="launcher" style={[styles.disc, styles.centred, { width: launcherSizeDp, height: launcherSizeDp }]}>
+                        <CrosshairIcon size={launcherSizeDp / 2} color={onAccent} />
+                    </View>
+                </Touchable>
+            )}
+            {open && (
+                <View style={StyleSheet.absoluteFill}>
+                    <SteadyOverlay state={state} />
+                </View>
+            )}
+        </View>
+    )
+}
