@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactNode } from "react"
 import { PixelRatio } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { AppText } from "../components/ui/app-text"
 import { FileCodeIcon, HouseIcon, ListTreeIcon, SettingsIcon } from "../components/ui/icons"
 import { usePalette } from "../context/PaletteContext"
 import { LETTERING } from "../lib/tokens"
@@ -9,6 +10,9 @@ import { Exports } from "../pages/Exports"
 import { Home } from "../pages/Home"
 import { Settings } from "../pages/Settings"
 import { Tree } from "../pages/Tree"
+
+// Past this, "Settings" no longer fits a quarter of a small phone.
+const LARGEST_SCALE = 1.6
 
 const Tab = createBottomTabNavigator()
 const TABS = [
@@ -20,14 +24,18 @@ const TABS = [
 
 /** The four tabs. The bar grows with the system's text size. */
 export function Tabs(): ReactNode {
-    const height = 42 + LETTERING.fine.lineHeight * PixelRatio.getFontScale() + useSafeAreaInsets().bottom
+    const height = 42 + LETTERING.fine.lineHeight * Math.min(PixelRatio.getFontScale(), LARGEST_SCALE) + useSafeAreaInsets().bottom
     return (
         <Tab.Navigator
             screenOptions={{
                 headerShown: false,
                 tabBarHideOnKeyboard: true,
                 tabBarLabelPosition: "below-icon",
-                tabBarLabelStyle: LETTERING.fine,
+                tabBarLabel: ({ focused, children }) => (
+                    <AppText kind="fine" colour={focused ? "accent" : "faded"} numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>
+                        {children}
+                    </AppText>
+                ),
                 tabBarInactiveTintColor: usePalette().faded,
                 tabBarStyle: { height, elevation: 0 },
             }}

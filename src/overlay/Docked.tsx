@@ -8,13 +8,10 @@ import { isLandscape, SHEET_SHARE, type Dock, type Frame } from "./geometry"
 interface DockedProps {
     frame: Frame
     dock: Dock
-    /** The sheet is as high as its content, a panel is tall, and with the keyboard open it fills the shrunken window. */
-    size: "sheet" | "panel" | "full"
+    /** The sheet is as high as its content, a panel takes a share of the screen, and with the keyboard open it fills the shrunken window. */
+    size: "sheet" | number | "full"
     children: ReactNode
 }
-
-const PANEL_SHARE = 0.74
-const SIDE_PANEL_SHARE = 0.56
 
 const useStyles = paletteStyles((palette) =>
     StyleSheet.create({ surface: { position: "absolute", overflow: "hidden", backgroundColor: palette.sheet, borderWidth: 1, borderColor: palette.strongLine, borderRadius: CORNER.sheet } })
@@ -23,21 +20,20 @@ const useStyles = paletteStyles((palette) =>
 /** Returns how far controls keep from each edge. The overlay's window covers the system bars and may be told nothing of them. */
 export function useClearance(frame: Frame): EdgeInsets {
     const { top, bottom, left, right } = useSafeAreaInsets()
-    const side = isLandscape(frame) ? 48 : 0
-    return { top: Math.max(top, 24), bottom: Math.max(bottom, isLandscape(frame) ? GAP.small : 48), left: Math.max(left, side), right: Math.max(right, side) }
+    return { top: Math.max(top, 24), bottom: Math.max(bottom, isLandscape(frame) ? GAP.small : 48), left, right }
 }
 
 function placeOf({ frame, dock, size }: Omit<DockedProps, "children">, clear: EdgeInsets): ViewStyle {
     if (size === "full") return { top: 0, bottom: 0, left: 0, right: 0, borderRadius: 0, paddingTop: clear.top }
     if (isLandscape(frame)) {
-        const across = { top: clear.top, width: frame.width * (size === "sheet" ? SHEET_SHARE : SIDE_PANEL_SHARE), maxHeight: frame.height - clear.top - clear.bottom }
+        const across = { top: clear.top, width: frame.width * (size === "sheet" ? SHEET_SHARE : size), maxHeight: frame.height - clear.top - clear.bottom }
         const edge =
             dock === "start"
                 ? { left: -1, paddingLeft: clear.left, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 }
                 : { right: -1, paddingRight: clear.right, borderTopRightRadius: 0, borderBottomRightRadius: 0 }
-        return { ...across, ...edge, height: size === "panel" ? across.maxHeight : undefined }
+        return { ...across, ...edge, height: size === "sheet" ? undefined : across.maxHeight }
     }
-    const height = size === "sheet" ? { maxHeight: frame.height * SHEET_SHARE } : { height: frame.height * PANEL_SHARE }
+    const height = size === "sheet" ? { maxHeight: frame.height * SHEET_SHARE } : { height: frame.height * size }
     const edge =
         dock === "start"
             ? { top: -1, paddingTop: clear.top, borderTopLeftRadius: 0, borderTopRightRadius: 0 }

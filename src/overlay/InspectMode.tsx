@@ -3,15 +3,17 @@ import { NoticeBar } from "../components/ui/notice-bar"
 import { useAppState } from "../context/AppStateContext"
 import { useGate } from "../hooks/useGate"
 import { useField, useStore } from "../hooks/useStore"
+import type { PanelName } from "../lib/app-state/routes"
 import type { UiNode } from "../lib/hierarchy"
-import type { Selection } from "../lib/session/selection"
+import type { SessionState } from "../lib/session"
 import { GAP } from "../lib/tokens"
 import { Docked, useClearance } from "./Docked"
-import { FoldedSheet } from "./FoldedSheet"
-import { dockClearOf, opposite, type Dock, type Frame } from "./geometry"
+import { dockClearOf, opposite, panelShare, type Dock, type Frame } from "./geometry"
 import { AllBounds, Outline } from "./Outline"
 import { Panels } from "./Panels"
+import { FoldedPill, OpeningPill } from "./Pills"
 import { Sheet } from "./Sheet"
+import { warningsOf } from "./Sheet/warnings"
 import { TapLayer } from "./TapLayer"
 import { useTyping } from "./useTyping"
 
@@ -27,19 +29,22 @@ function useDock(frame: Frame, node: UiNode | null): [Dock, () => void] {
 export function InspectMode({ frame }: { frame: Frame }): ReactNode {
     const { session, settings, routes, services } = useAppState()
     const { host } = services
-    const capture = useField(session, "capture")
-    const selection = useField(session, "selection")
+    const state = useStore(session)
+    const { capture, selection } = state
     const { node, miss } = selection
     const { overlayColor, showAllBounds } = useStore(settings)
     const opened = useField(routes, "panels")
     const panels = node ? opened : opened.filter((panel) => panel === "tree")
     const gate = useGate(routes.askForUnlock)
-    const typing = useTyping(host, panels[panels.length - 1])
+    const top: PanelName | undefined = panels[panels.length - 1]
+    const typing = useTyping(host, top)
     const clear = useClearance(frame)
     const [dock, moveDock] = useDock(frame, node)
-    const [foldedAt, setFoldedAt] = useState<Selection | null>(null)
-    // A tap that selects nothing has its reason in the sheet, so the sheet comes out for it.
-    const folded = foldedAt !== null && (!miss || foldedAt === selection)
+    const [unfolded, setUnfolded] = useState(false)
+    const [foldedAt, setFoldedAt] = useState<SessionState | null>(null)
+    // The sheet comes out by itself when it has something new to warn of.
+    const folded = foldedAt?.window === state.window && (!miss || foldedAt.selection === selection)
+    const onScreen = state.window === "stale" ? null : capture
 
     useEffect(() => host.onBack(() => (typing.active ? void typing.stop() : routes.closePanel())), [host, routes, typing])
     useEffect(() => {
@@ -47,17 +52,18 @@ export function InspectMode({ frame }: { frame: Frame }): ReactNode {
     }, [miss, routes])
 
     const controls = (): ReactNode => {
-        if (capture && panels.length > 0) {
+        if (capture && top) {
             return (
-                <Docked frame={frame} dock={dock} size={typing.active ? "full" : "panel"}>
+                <Docked frame={frame} dock={dock} size={typing.active ? "full" : panelShare(frame, node && top !== "tree" ? node.bounds : null, dock)}>
                     <Panels capture={capture} panels={panels} gate={gate} typing={typing} />
                 </Docked>
             )
         }
-        if (folded) return <FoldedSheet frame={frame} dock={dock} onUnfold={() => setFoldedAt(null)} onMove={moveDock} />
+        if (folded) return <FoldedPill frame={frame} dock={dock} onUnfold={() => setFoldedAt(null)} onMove={moveDock} />
+        if (!unfolded && !node && capture?.nodeCount && warningsOf(state).length === 0) return <OpeningPill frame={frame} onUnfold={() => setUnfolded(true)} onClose={host.close} />
         return (
             <Docked frame={frame} dock={dock} size="sheet">
-                <Sheet gate={gate} onFold={() => setFoldedAt(selection)} />
+                <Sheet gate={gate} onFold={() => setFoldedAt(state)} />
             </Docked>
         )
     }
@@ -65,8 +71,8 @@ export function InspectMode({ frame }: { frame: Frame }): ReactNode {
     return (
         <>
             <TapLayer frame={frame} />
-            {capture && showAllBounds && <AllBounds capture={capture} frame={frame} colour={overlayColor} />}
-            {capture && node && <Outline capture={capture} node={node} frame={frame} dock={dock} colour={overlayColor} />}
+            {onScreen && showAllBounds && <AllBounds capture={onScreen} frame={frame} colour={overlayColor} />}
+            {onScreen && node && <Outline capture={onScreen} node={node} frame={frame} dock={dock} colour={overlayColor} />}
             {controls()}
             <NoticeBar place={dock === "end" ? { top: clear.top + GAP.small } : { bottom: clear.bottom + GAP.small }} />
         </>

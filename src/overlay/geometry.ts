@@ -12,8 +12,10 @@ export interface Frame extends Pick<HostState, "originX" | "originY" | "scale"> 
 export type Dock = "start" | "end"
 
 /** The most of the screen that the sheet takes. It is under half, so that one of the two edges always leaves a small element in view. */
-export const SHEET_SHARE = 0.46
+export const SHEET_SHARE = 0.48
 
+const PANEL_SHARES = { least: 0.56, greatest: 0.82 }
+const PANEL_MARGIN = 0.015
 const LABEL_HEIGHT = 22
 const LABEL_WIDTH = 130
 
@@ -43,13 +45,25 @@ export function opposite(dock: Dock): Dock {
     return dock === "start" ? "end" : "start"
 }
 
+/** Returns where an element starts and ends between the two edges, as shares of the distance. */
+function spanOf(frame: Frame, bounds: Bounds): [number, number] {
+    const { left, top, right, bottom } = toLocal(frame, bounds)
+    return isLandscape(frame) ? [left / frame.width, right / frame.width] : [top / frame.height, bottom / frame.height]
+}
+
 /** Chooses the edge that hides less of an element. The sheet stays put unless moving clearly helps. */
 export function dockClearOf(frame: Frame, bounds: Bounds, current: Dock): Dock {
-    const { left, top, right, bottom } = toLocal(frame, bounds)
-    const [from, to, length] = isLandscape(frame) ? [left, right, frame.width] : [top, bottom, frame.height]
+    const [from, to] = spanOf(frame, bounds)
     const overlap = (start: number, end: number): number => Math.max(0, Math.min(to, end) - Math.max(from, start))
-    const hidden = { start: overlap(0, length * SHEET_SHARE), end: overlap(length * (1 - SHEET_SHARE), length) }
+    const hidden = { start: overlap(0, SHEET_SHARE), end: overlap(1 - SHEET_SHARE, 1) }
     return hidden[current] > 1.5 * hidden[opposite(current)] ? opposite(current) : current
+}
+
+/** Returns the share of the screen that a panel takes: all the room beside the element, within limits that keep it readable. */
+export function panelShare(frame: Frame, bounds: Bounds | null, dock: Dock): number {
+    const [from, to] = bounds ? spanOf(frame, bounds) : [1, 0]
+    const room = (dock === "start" ? from : 1 - to) - PANEL_MARGIN
+    return Math.max(PANEL_SHARES.least, Math.min(PANEL_SHARES.greatest, room))
 }
 
 /** Places the size label just outside an element, on the side away from the sheet where there is room, and always on screen. */

@@ -63,7 +63,7 @@ export function ActionsPanel({ node, log, onPerform, onTyping }: ActionsPanelPro
                 {WITHOUT_TEXT.map(button)}
             </ButtonBar>
             <Group title="Log">
-                {entries.length === 0 && <Item title="Nothing done yet" detail="Only the actions that this element lists are enabled." />}
+                {entries.length === 0 && <Item title="Nothing done yet" detail="Only the actions that this element lists are enabled. A label often leaves them to its parent." />}
                 {entries.map(({ id, action, argument, result, at }) => (
                     <Item
                         key={id}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { useCallback, useMemo, useRef, useState, type ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { useCallback, useMemo, useRef, useState, type ReactNode, type Ref } from "react"
+import { StyleSheet, View, type ViewProps } from "react-native"
 import { countOf } from "../../lib/describe/names"
 import type { Capture, UiNode } from "../../lib/hierarchy"
 import { GAP } from "../../lib/tokens"
@@ -20,6 +20,7 @@ interface TreePanelProps {
     onTyping?(typing: boolean): void
 }
 
+const ROWS_ABOVE = 3
 const NO_ANCHORING = { disabled: true }
 
 const styles = StyleSheet.create({
@@ -28,11 +29,22 @@ const styles = StyleSheet.create({
     status: { gap: GAP.small, paddingHorizontal: GAP.large, paddingVertical: GAP.small },
 })
 
-/** The capture as a tree that can be folded and searched. Give it a new key for each capture. */
+/** FlashList throws when a layout event arrives for a row that a search has just removed. It measures rows as it draws them, so the events can be dropped. */
+function Cell({ ref, style, children }: ViewProps & { ref: Ref<View> }): ReactNode {
+    return (
+        <View ref={ref} style={style}>
+            {children}
+        </View>
+    )
+}
+
+/** The capture as a tree that can be folded and searched. It opens at the selected element. Give it a new key for each capture. */
 export function TreePanel({ capture, selected, onOpen, onTyping }: TreePanelProps): ReactNode {
     const [query, setQuery] = useState("")
     const [view, setView] = useState(() => uniformView(capture, true))
     const rows = useMemo(() => visibleRows(capture, view), [capture, view])
+    // Everything starts expanded, so a row's index is its slot.
+    const [firstRow] = useState(selected && selected.slot > ROWS_ABOVE ? selected.slot - ROWS_ABOVE : undefined)
     const list = useRef<FlashListRef<UiNode>>(null)
     const toggle = useCallback((node: UiNode) => setView((current) => toggled(current, node)), [])
 
@@ -67,6 +79,8 @@ export function TreePanel({ capture, selected, onOpen, onTyping }: TreePanelProp
             <FlashList
                 ref={list}
                 data={rows}
+                CellRendererComponent={Cell}
+                initialScrollIndex={firstRow}
                 maintainVisibleContentPosition={NO_ANCHORING}
                 keyboardShouldPersistTaps="handled"
                 ListEmptyComponent={<EmptyState title="No match" advice="Try a part of a text, an id or a class." />}

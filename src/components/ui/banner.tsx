@@ -6,8 +6,8 @@ import { AppText } from "./app-text"
 import { CircleAlertIcon, CircleCheckIcon } from "./icons"
 
 const styles = StyleSheet.create({
-    banner: { flexDirection: "row", alignItems: "center", gap: GAP.small, paddingHorizontal: GAP.medium, borderWidth: 1, borderRadius: CORNER.control },
-    message: { flex: 1, paddingVertical: GAP.small },
+    banner: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: GAP.small, paddingHorizontal: GAP.medium, borderWidth: 1, borderRadius: CORNER.control },
+    message: { flex: 1, minWidth: 120, paddingVertical: GAP.small },
 })
 
 /** A message on a tinted ground, with room for a button at its end. */

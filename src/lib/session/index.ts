@@ -59,8 +59,9 @@ export function createSession(inspector: Inspector, settings: Store<Settings>): 
         get: store.get,
         subscribe: store.subscribe,
         tap(point, slop, covers) {
-            const { capture, selection } = store.get()
-            if (capture) store.update({ selection: afterTap(capture, selection, point, slop, covers) })
+            const { capture, window, selection } = store.get()
+            // Over another window, a tap would select something that the user cannot see.
+            if (capture && window !== "stale") store.update({ selection: afterTap(capture, selection, point, slop, covers) })
         },
         select: (node) => store.update({ selection: afterChoice(store.get().selection, node) }),
         async perform(node, action, text) {

@@ -20,6 +20,6 @@ export function warningsOf({ capture, window, selection }: SessionState): Warnin
     const warnings: Warning[] = []
     if (selection.miss) warnings.push({ message: MISSES[selection.miss], recapture: false })
     if (window !== "live") warnings.push({ message: window === "moved" ? "Screen moved" : STALE_MESSAGE, recapture: true })
-    if (capture?.incomplete) warnings.push({ message: "Incomplete capture: part of the window is missing.", recapture: false })
+    if (capture?.incomplete && capture.nodeCount > 0) warnings.push({ message: "Incomplete capture: part of the window is missing.", recapture: false })
     return warnings
 }

@@ -1,6 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat"
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { Platform, StyleSheet, View } from "react-native"
 import { Swipeable } from "react-native-gesture-handler"
 import { AppText } from "../../components/ui/app-text"
 import { IconButton } from "../../components/ui/icon-button"
@@ -36,7 +36,7 @@ export function ExportLine({ file, onOpen, onRename, onShare, onDelete }: Export
         </Touchable>
     )
     return (
-        <Swipeable renderRightActions={deleteButton} overshootRight={false} containerStyle={styles.card}>
+        <Swipeable renderRightActions={deleteButton} overshootRight={false} useNativeAnimations={Platform.OS !== "web"} containerStyle={styles.card}>
             <View style={styles.line}>
                 <Touchable label={`Open ${file.name}`} onPress={onOpen} accessibilityActions={[{ name: "delete", label: "Delete" }]} onAccessibilityAction={onDelete} style={styles.words}>
                     <AppText>{file.name}</AppText>

@@ -35,7 +35,7 @@ export function StatusCard(): ReactNode {
             return [context, <Button key="settings" title="Open accessibility settings" look="filled" onPress={open} />]
         }
         if (launcherActive && canDrawOverlays)
-            return ["Open another app and tap the floating button.", <Button key="stop" title="Stop inspecting" onPress={() => services.inspector.setLauncherActive(false)} />]
+            return ["Open another app and tap the floating button.", <Button key="stop" title="Stop inspecting" look="tinted" onPress={() => services.inspector.setLauncherActive(false)} />]
         if (asked && !canDrawOverlays) {
             return [
                 "The floating button needs permission to display over other apps.",

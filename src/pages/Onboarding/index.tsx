@@ -26,7 +26,7 @@ export function Onboarding({ navigation }: ScreenProps<"Onboarding">): ReactNode
 
     if (!consented) {
         return (
-            <Page title="Set up Nodepick">
+            <Page key="consent" title="Welcome">
                 <Scroller>
                     <AppText colour="faded">Tap any element of any app to read its properties and copy its XPath. For that, Nodepick needs its accessibility service.</AppText>
                     <PrivacyStatement />
@@ -40,7 +40,7 @@ export function Onboarding({ navigation }: ScreenProps<"Onboarding">): ReactNode
     }
 
     return (
-        <Page title="Set up Nodepick" onBack={navigation.goBack}>
+        <Page key="checklist" title="Set up" onBack={navigation.goBack}>
             <Scroller>
                 <Group title="Checklist">
                     <Item

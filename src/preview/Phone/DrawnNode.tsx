@@ -1,4 +1,10 @@
-import type { ReactNode } from "react"
+import ArrowLeft from "lucide-react-native/icons/arrow-left"
+import FastForward from "lucide-react-native/icons/fast-forward"
+import Pause from "lucide-react-native/icons/pause"
+import Plus from "lucide-react-native/icons/plus"
+import Rewind from "lucide-react-native/icons/rewind"
+import Search from "lucide-react-native/icons/search"
+import { createElement, type ReactNode } from "react"
 import { StyleSheet, Text, View, type ViewStyle } from "react-native"
 import { shortClass, type UiNode } from "../../lib/hierarchy"
 
@@ -16,6 +22,8 @@ interface DrawnNodeProps {
     scale: number
     paint: Paint
 }
+
+const GLYPHS = new Map(Object.entries({ "Navigate up": ArrowLeft, Search, "Add item": Plus, Rewind, Pause, Forward: FastForward }))
 
 const styles = StyleSheet.create({
     box: { position: "absolute", flexDirection: "row", alignItems: "center", gap: 10, overflow: "hidden" },
@@ -37,7 +45,7 @@ function lookOf(node: UiNode, kind: string, { soft, edge, brand }: Paint): ViewS
     if (/Image/.test(kind)) return { backgroundColor: soft, borderRadius: 20, justifyContent: "center" }
     if (kind === "Button" && node.text) return { backgroundColor: brand, borderRadius: 24, justifyContent: "center" }
     if (node.checkable || kind === "TextView" || kind === "SeekBar") return node.text ? {} : styles.centred
-    return node.clickable ? { borderWidth: 1, borderColor: soft } : {}
+    return node.clickable ? { borderWidth: 0.5, borderColor: soft } : {}
 }
 
 /** Tells whether a node leaves any mark on the screen. */
@@ -50,13 +58,15 @@ export function DrawnNode({ node, scale, paint }: DrawnNodeProps): ReactNode {
     const { left, top, right, bottom } = node.bounds
     const box = { left: left / scale, top: top / scale, width: (right - left) / scale, height: (bottom - top) / scale }
     const kind = shortClass(node.className)
-    const words = kind === "SeekBar" ? null : (node.text ?? (node.childCount === 0 ? (node.contentDesc ?? node.hintText) : null))?.slice(0, 400)
+    const glyph = /Image/.test(kind) ? GLYPHS.get(node.contentDesc ?? "") : undefined
+    const words = glyph || kind === "SeekBar" ? null : (node.text ?? (node.childCount === 0 ? (node.contentDesc ?? node.hintText) : null))?.slice(0, 400)
     const filled = kind === "Button" && node.text !== null
     const largest = kind === "TextView" && box.height < 40 ? 26 : /Image/.test(kind) ? 11 : 15
     const colour = filled ? paint.ground : node.clickable && kind === "TextView" ? paint.brand : paint.ink
     return (
         <View style={[styles.box, box, lookOf(node, kind, paint)]}>
             {node.checkable && <View style={[styles.tick, { borderColor: node.checked ? paint.brand : paint.edge, backgroundColor: node.checked ? paint.brand : undefined }]} />}
+            {glyph && createElement(glyph, { size: 22, color: paint.ink })}
             {kind === "SeekBar" && <View style={[styles.track, { backgroundColor: paint.brand }]} />}
             {words ? (
                 <Text style={[styles.words, { color: colour, fontSize: fittingSize(words, box.width, box.height, largest), textAlign: /Image/.test(kind) ? "center" : "left" }]}>{words}</Text>

@@ -35,6 +35,8 @@ export function Phone({ rig, room }: { rig: Rig; room: { width: number; height: 
     const { inspector, host, state } = rig
     const { screen, systemPage, launcherActive, launcherSizeDp } = useStore(inspector.phone)
     const open = useField(host.state, "open")
+    // A phone opens a fresh overlay for each capture.
+    const capture = useField(state.session, "capture")
     const appInFront = useField(host.state, "appInFront")
 
     const { screenWidth, screenHeight } = screen
@@ -73,7 +75,7 @@ export function Phone({ rig, room }: { rig: Rig; room: { width: number; height: 
             )}
             {open && (
                 <View style={StyleSheet.absoluteFill}>
-                    <SteadyOverlay state={state} />
+                    <SteadyOverlay key={capture?.id} state={state} />
                 </View>
             )}
         </View>
