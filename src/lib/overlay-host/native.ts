@@ -1,4 +1,3 @@
-import { PixelRatio } from "react-native"
 import { isSamePart, loadScreenInspector, watchState } from "../../../modules/screen-inspector"
 import { createStore } from "../store"
 import type { HostState, OverlayHost } from "./types"
@@ -13,10 +12,9 @@ export function createNativeOverlayHost(): OverlayHost {
 
     const nativeState = watchState(native, ({ host }, previous) => {
         if (!host.open) clearInterval(heartbeat)
-        if (isSamePart(host, previous.host)) return
-        state.update({ ...host, scale: PixelRatio.get() })
+        if (!isSamePart(host, previous.host)) state.update(host)
     })
-    const state = createStore<HostState>({ ...nativeState().host, scale: PixelRatio.get() })
+    const state = createStore<HostState>(nativeState().host)
 
     return {
         state,

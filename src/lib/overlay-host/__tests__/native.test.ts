@@ -13,7 +13,7 @@ describe("the native overlay host", () => {
             appInFront: false,
             originX: 0,
             originY: 63,
-            scale: 2.625,
+            scale: 3,
             covers: [
                 { kind: "system", bounds: [0, 0, 1080, 100] },
                 { kind: "keyboard", bounds: [0, 1500, 1080, 2400] },
