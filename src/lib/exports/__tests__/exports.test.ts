@@ -1,0 +1,97 @@
+import * as fc from "fast-check"
+import { createExports } from ".."
+import { anyText, captureOf, seeded, view } from "../../../../test/made-screens"
+import { failing, memoryFiles, memoryStorage, stored } from "../../../../test/memory"
+import { sharedNameOf } from "../record"
+
+const CAPTURE = captureOf(view({ text: "kept" }), {}, { id: "c1" })
+
+async function opened(files = memoryFiles(), storage = memoryStorage()) {
+    const exportFiles = createExports(files, storage)
+    await exportFiles.load()
+    return { exportFiles, files, storage, items: () => exportFiles.get().items, reopen: async () => (await opened(files, storage)).items() }
+}
+
+test("exports made at once get names of their own, and are there after a restart", async () => {
+    const { exportFiles, items, reopen } = await opened()
+    await Promise.all([exportFiles.create(CAPTURE, "xml"), exportFiles.create(CAPTURE, "xml")])
+    const [second, first] = items().map(({ name }) => name)
+    expect(first).toMatch(/^com\.example\.app 2027-01-0\d \d\d\.\d\d\.xml$/)
+    expect(second).toBe(first.replace(".xml", " (2).xml"))
+    expect(await reopen()).toEqual(items())
+})
+
+test("a version 1 record opens whole", async () => {
+    const files = memoryFiles()
+    await files.write("a.json", "{}")
+    const record = { id: "a.json", name: "Login", format: "json", path: "a.json", sizeBytes: 2, captureId: "c1", packageName: "p", createdAt: "2027-01-06T10:00:00.000Z" }
+    expect((await opened(files, memoryStorage({ "exports.a.json": `{"version":1,"value":${JSON.stringify(record)}}` }))).items()).toEqual([record])
+})
+
+test("a name has 1 to 80 characters and is unique in any case", async () => {
+    const { exportFiles, reopen } = await opened()
+    const [first, second] = [await exportFiles.create(CAPTURE, "xml"), await exportFiles.create(CAPTURE, "json")]
+    expect(await exportFiles.rename(first, " Login ")).toBeNull()
+    expect(await exportFiles.rename(first, "login")).toBeNull()
+    expect(await exportFiles.rename(second, "LOGIN")).toBe("Another export has this name.")
+    expect(await exportFiles.rename(second, "x".repeat(81))).toBe("A name has 1 to 80 characters.")
+    expect(await exportFiles.rename(second, "😀".repeat(80))).toBeNull()
+    expect((await reopen()).map(({ name }) => name)).toEqual(["😀".repeat(80), "login"])
+})
+
+test("a name is never a path", () => {
+    expect(["../../shared_prefs/x", "a\\b:c", ".hidden", "done.XML", ".xml"].map((name) => sharedNameOf({ name, format: "xml" }))).toEqual([
+        "_._.._shared_prefs_x.xml",
+        "a_b_c.xml",
+        "_hidden.xml",
+        "done.xml",
+        "export.xml",
+    ])
+    fc.assert(
+        fc.property(anyText, (name) => {
+            const shared = sharedNameOf({ name: name.repeat(20), format: "json" })
+            expect(shared).toMatch(/^[^./\\\0][^/\\\0]*\.json$/)
+            expect(Buffer.byteLength(shared)).toBeLessThanOrEqual(255)
+        }),
+        seeded(200)
+    )
+})
+
+test.each([
+    ["the file", (files) => (files.write = failing)],
+    ["the record", (_, storage) => (storage.setItem = failing)],
+])("a failure to write %s leaves only the earlier export", async (_, breakIt) => {
+    const { exportFiles, files, storage, items, reopen } = await opened()
+    const earlier = await exportFiles.create(CAPTURE, "xml")
+    breakIt(files, storage)
+    await expect(exportFiles.create(CAPTURE, "json")).rejects.toThrow()
+    expect([items(), await reopen()]).toEqual([[earlier], [earlier]])
+})
+
+test("a failed delete keeps the export with its name, and a good one leaves nothing", async () => {
+    const { exportFiles, files, storage, reopen } = await opened()
+    const file = await exportFiles.create(CAPTURE, "xml")
+    jest.spyOn(files, "remove").mockImplementationOnce(failing)
+    await expect(exportFiles.remove(file)).rejects.toThrow()
+    expect(await reopen()).toEqual([file])
+    await exportFiles.remove(file)
+    expect([files.contents.size, storage.items.size]).toEqual([0, 0])
+})
+
+test("a damaged record never costs the file, and a damaged field costs that field", async () => {
+    const { exportFiles, storage, reopen } = await opened()
+    const file = await exportFiles.create(CAPTURE, "xml")
+    storage.items.set(`exports.${file.id}`, stored({ ...file, name: "Mine", createdAt: 7, path: "../elsewhere" }))
+    expect(await reopen()).toEqual([{ ...file, name: "Mine" }])
+    storage.items.set(`exports.${file.id}`, "{broken")
+    const [recovered] = await reopen()
+    expect(recovered.name).toMatch(/^Export .*\.xml$/)
+    expect(await exportFiles.read(recovered)).toContain('text="kept"')
+})
+
+test("a record without its file is not listed, and a folder that cannot be read says so", async () => {
+    const { exportFiles, files, reopen } = await opened()
+    await files.remove((await exportFiles.create(CAPTURE, "xml")).path)
+    expect(await reopen()).toEqual([])
+    expect((await opened({ list: failing })).exportFiles.get().status).toBe("failed")
+})
