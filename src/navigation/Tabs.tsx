@@ -29,7 +29,6 @@ export function Tabs(): ReactNode {
         <Tab.Navigator
             screenOptions={{
                 headerShown: false,
-                tabBarHideOnKeyboard: true,
                 tabBarLabelPosition: "below-icon",
                 tabBarLabel: ({ focused, children }) => (
                     <AppText kind="fine" colour={focused ? "accent" : "faded"} numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>

@@ -19,7 +19,7 @@ function Measured({ host }: { host: OverlayHost }): ReactNode {
     const [size, setSize] = useState<{ width: number; height: number } | null>(null)
     const frame = useMemo(() => size && { width: size.width, height: size.height, originX, originY, scale }, [size, originX, originY, scale])
 
-    useEffect(() => host.ready(), [host])
+    useEffect(() => void host.ready(), [host])
 
     return (
         <View testID="overlay" style={styles.window} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>

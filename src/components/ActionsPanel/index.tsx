@@ -46,7 +46,7 @@ export function ActionsPanel({ node, log, onPerform, onTyping }: ActionsPanelPro
 
     return (
         <Scroller>
-            {latest && <Banner tone={TONES[latest.result]} message={outcomeOf(latest)} />}
+            {running ? <Banner tone="accent" message={`${ACTIONS[running].title}…`} /> : latest && <Banner tone={TONES[latest.result]} message={outcomeOf(latest)} />}
             {offers(node, "setText") && (
                 <Field
                     label="Text to set"

@@ -64,7 +64,7 @@ export const PALETTES: Record<Palette["scheme"], Palette> = {
     },
 }
 
-/** Returns a surface tinted with a colour: a fill of 10% and a border of 35%. */
+/** Returns a surface tinted with a colour: a fill just under 10%, where the light accent still reads on it, and a border of 35%. */
 export function tinted(colour: string): { backgroundColor: string; borderColor: string } {
-    return { backgroundColor: `${colour}1a`, borderColor: `${colour}59` }
+    return { backgroundColor: `${colour}18`, borderColor: `${colour}59` }
 }

@@ -1,5 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat"
-import type { ReactNode } from "react"
+import { useState, type ReactNode } from "react"
 import { Platform, StyleSheet, View } from "react-native"
 import { Swipeable } from "react-native-gesture-handler"
 import { AppText } from "../../components/ui/app-text"
@@ -30,15 +30,30 @@ const useStyles = paletteStyles((palette) =>
 /** One saved export. A swipe to the left uncovers Delete. */
 export function ExportLine({ file, onOpen, onRename, onShare, onDelete }: ExportLineProps): ReactNode {
     const styles = useStyles()
+    // A browser ends a swipe with a click, which must not open the file.
+    const [swiped, setSwiped] = useState(false)
     const deleteButton = (): ReactNode => (
         <Touchable label={`Delete ${file.name}`} onPress={onDelete} style={styles.delete}>
             <AppText colour="onAccent">Delete</AppText>
         </Touchable>
     )
     return (
-        <Swipeable renderRightActions={deleteButton} overshootRight={false} useNativeAnimations={Platform.OS !== "web"} containerStyle={styles.card}>
+        <Swipeable
+            renderRightActions={deleteButton}
+            onSwipeableOpenStartDrag={() => setSwiped(true)}
+            onSwipeableClose={() => setSwiped(false)}
+            overshootRight={false}
+            useNativeAnimations={Platform.OS !== "web"}
+            containerStyle={styles.card}
+        >
             <View style={styles.line}>
-                <Touchable label={`Open ${file.name}`} onPress={onOpen} accessibilityActions={[{ name: "delete", label: "Delete" }]} onAccessibilityAction={onDelete} style={styles.words}>
+                <Touchable
+                    label={`Open ${file.name}`}
+                    onPress={swiped ? undefined : onOpen}
+                    accessibilityActions={[{ name: "delete", label: "Delete" }]}
+                    onAccessibilityAction={onDelete}
+                    style={styles.words}
+                >
                     <AppText>{file.name}</AppText>
                     <AppText kind="fine" colour="faded">
                         {`${file.format.toUpperCase()} · ${formatSize(file.sizeBytes)} · ${lightFormat(file.createdAt, "yyyy-MM-dd HH:mm")}\n${file.packageName || "Unknown app"}`}

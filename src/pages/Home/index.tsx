@@ -45,7 +45,7 @@ export function Home(): ReactNode {
                     )}
                 </Group>
                 <Group title="Start from anywhere">
-                    <Item title="Quick Settings tile" detail="Pull down the shade, tap the pencil, and drag the Nodepick tile in." />
+                    <Item title="Quick Settings tile" detail="Pull down the shade, tap the pencil, and drag in the Inspect screen tile." />
                     <Item title="Accessibility shortcut" detail="Switch on the Nodepick shortcut in accessibility settings, then use its button or the volume keys." />
                 </Group>
                 <Group title="Version">

@@ -30,8 +30,8 @@ function Contents({ text, language }: { text: string; language: ExportFormat | n
     const lowerCase = useMemo(() => text.toLowerCase(), [text])
     const found = query !== "" && lowerCase.includes(query.toLowerCase())
 
-    useEffect(() => page?.send({ kind: "show", text, language, palette }), [page, text, language, palette])
-    useEffect(() => page?.send({ kind: "find", query: found ? query : "", step: "first" }), [page, query, found, palette])
+    useEffect(() => void page?.send({ kind: "show", text, language, palette }), [page, text, language, palette])
+    useEffect(() => void page?.send({ kind: "find", query: found ? query : "", step: "first" }), [page, query, found, palette])
     const findNext = (): void => page?.send({ kind: "find", query, step: "next" })
 
     return (
