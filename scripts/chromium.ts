@@ -6,10 +6,11 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"]
 
 /** Starts the Chromium that the CHROMIUM variable names, or else the one on the PATH. */
 export function launchChromium(): Promise<Browser> {
-    const onPath = (process.env.PATH ?? "").split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    const onPath = String(process.env.PATH).split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)))
     const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path))
     if (!executablePath) throw new Error("Chromium was not found. Install it, or set CHROMIUM to its path.")
-    return chromium.launch({ executablePath, args: ["--disable-quic", "--disable-background-networking"] })
+    // Playwright can lose track of the viewer's sandboxed frame when that gets a process of its own.
+    return chromium.launch({ executablePath, args: ["--disable-site-isolation-trials", "--disable-quic", "--disable-background-networking"] })
 }
 
 /** Finds a control of the preview by its exact accessible name. */
