@@ -1,12 +1,42 @@
 import type { Capture } from "./capture"
 import { areaOf, type UiNode } from "./node"
 
-/** A child may lie outside its parent, so every node is looked at. */
-function containing({ nodes }: Capture, x: number, y: number): UiNode[] {
+/** How far up and down each node's subtree goes. A child may lie outside its parent, so the parent's own bounds would not do. */
+interface Reach {
+    top: Float64Array
+    bottom: Float64Array
+}
+
+const reaches = new WeakMap<Capture, Reach>()
+
+function measureReach({ nodes }: Capture): Reach {
+    const top = new Float64Array(nodes.length).fill(Infinity)
+    const bottom = new Float64Array(nodes.length).fill(-Infinity)
+    for (let slot = nodes.length - 1; slot >= 0; slot--) {
+        const { bounds, parentSlot } = nodes[slot]
+        if (bounds.top < top[slot]) top[slot] = bounds.top
+        if (bounds.bottom > bottom[slot]) bottom[slot] = bounds.bottom
+        if (parentSlot < 0) continue
+        if (top[slot] < top[parentSlot]) top[parentSlot] = top[slot]
+        if (bottom[slot] > bottom[parentSlot]) bottom[parentSlot] = bottom[slot]
+    }
+    return { top, bottom }
+}
+
+function containing(capture: Capture, x: number, y: number): UiNode[] {
+    let reach = reaches.get(capture)
+    if (!reach) reaches.set(capture, (reach = measureReach(capture)))
+    const { top, bottom } = reach
+    const { nodes, nodeCount } = capture
     const found: UiNode[] = []
-    for (let slot = 0, count = nodes.length; slot < count; slot++) {
-        const bounds = nodes[slot].bounds
-        if (y < bounds.bottom && y >= bounds.top && x < bounds.right && x >= bounds.left) found.push(nodes[slot])
+    for (let slot = 0; slot < nodeCount;) {
+        if (y < top[slot] || y >= bottom[slot]) {
+            slot = nodes[slot].endSlot
+            continue
+        }
+        const node = nodes[slot++]
+        const { bounds } = node
+        if (x < bounds.right && x >= bounds.left && y < bounds.bottom && y >= bounds.top) found.push(node)
     }
     return found
 }
@@ -15,16 +45,18 @@ function byPickOrder(a: UiNode, b: UiNode): number {
     return b.depth - a.depth || b.drawingOrder - a.drawingOrder || areaOf(a.bounds) - areaOf(b.bounds) || b.slot - a.slot
 }
 
-function isLabelledOrClickable(node: UiNode): boolean {
-    return node.clickable || node.longClickable || node.text !== null || node.contentDesc !== null
-}
-
 /** Lists every node under a point: the pick, then those with a label or a click, smallest first, then the rest, deepest first. */
 export function nodesAt(capture: Capture, x: number, y: number): UiNode[] {
-    const [pick, ...others] = containing(capture, x, y).sort(byPickOrder)
-    if (!pick) return []
-    const likely = others.filter(isLabelledOrClickable).sort((a, b) => areaOf(a.bounds) - areaOf(b.bounds))
-    return [pick, ...likely, ...others.filter((node) => !isLabelledOrClickable(node))]
+    const ranked = containing(capture, x, y).sort(byPickOrder)
+    const likely: UiNode[] = []
+    const rest: UiNode[] = []
+    for (let rank = 1; rank < ranked.length; rank++) {
+        const node = ranked[rank]
+        if (node.clickable || node.longClickable || node.text !== null || node.contentDesc !== null) likely.push(node)
+        else rest.push(node)
+    }
+    likely.sort((a, b) => areaOf(a.bounds) - areaOf(b.bounds))
+    return ranked.slice(0, 1).concat(likely, rest)
 }
 
 /** Picks the node at a point: the deepest, then the one drawn last, then the smaller, then the later. */

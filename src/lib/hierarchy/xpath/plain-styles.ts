@@ -1,14 +1,11 @@
 import type { UiNode } from "../node"
-import { parentOf } from "../relatives"
 import { namingCondition, valueCondition } from "./condition"
 import type { Path, ToolView } from "./tool-view"
 
 function positionPath(view: ToolView, node: UiNode, pathToRoot: (root: UiNode) => Path): Path {
-    const steps: string[] = []
-    let current = node
-    for (let parent = parentOf(view.capture, current); parent; current = parent, parent = parentOf(view.capture, current)) steps.push(view.positionStep(current))
-    const root = pathToRoot(current)
-    return { source: [root.source, ...steps.reverse()].join("/"), positional: root.positional || steps.length > 0 }
+    const { root, steps } = view.descentTo(node)
+    const start = pathToRoot(root)
+    return steps ? { source: `${start.source}/${steps}`, positional: true } : start
 }
 
 function countedRoot(view: ToolView, root: UiNode): Path {

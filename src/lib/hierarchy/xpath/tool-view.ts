@@ -13,6 +13,12 @@ export interface Path {
     positional: boolean
 }
 
+interface Descent {
+    node: UiNode
+    root: UiNode
+    steps: string
+}
+
 const ANY = "*"
 const PLAIN_NAME = /^[A-Za-z_][\w-]*(\.[\w-]+)*$/
 
@@ -20,7 +26,7 @@ const PLAIN_NAME = /^[A-Za-z_][\w-]*(\.[\w-]+)*$/
 export class ToolView {
     private readonly tags = new Map<string, string>()
     private readonly families = new Map<UiNode | null, UiNode[]>()
-    private readonly positionSteps = new Map<UiNode, string>()
+    private lastDescent: Descent | null = null
 
     constructor(
         readonly capture: Capture,
@@ -95,19 +101,28 @@ export class ToolView {
 
     /** Writes the step from a node's parent that counts siblings. */
     positionStep(node: UiNode): string {
-        let step = this.positionSteps.get(node)
-        if (step !== undefined) return step
-        const siblings = this.siblingsOf(node)
+        const { nodes } = this.capture
         const tag = this.tagOf(node)
         let countable = tag !== ANY
         let namesakes = 0
         let before = 0
-        for (let sibling = siblings[0]; sibling !== node; sibling = siblings[++before]) {
+        for (let sibling = nodes[node.parentSlot + 1]; sibling !== node; sibling = nodes[sibling.endSlot]) {
+            if (!this.has(sibling)) continue
+            before++
             const siblingTag = sibling.className === node.className ? tag : this.tagOf(sibling)
             if (siblingTag === tag) namesakes++
             else if (siblingTag === ANY) countable = false
         }
-        this.positionSteps.set(node, (step = countable ? `${tag}[${namesakes + 1}]` : `${ANY}[${before + 1}]`))
-        return step
+        return countable ? `${tag}[${namesakes + 1}]` : `${ANY}[${before + 1}]`
+    }
+
+    /** Returns a node's root, and the steps by position from there. Three styles ask in turn, so the last answer is kept. */
+    descentTo(node: UiNode): Descent {
+        if (this.lastDescent?.node === node) return this.lastDescent
+        const { nodes } = this.capture
+        const steps: string[] = []
+        let root = node
+        for (; root.parentSlot >= 0; root = nodes[root.parentSlot]) steps.push(this.positionStep(root))
+        return (this.lastDescent = { node, root, steps: steps.reverse().join("/") })
     }
 }
