@@ -35,7 +35,7 @@ const TAGS: Record<Tool, (className: string) => string> = {
 }
 
 /** Tells whether a tool lists an element by default. */
-export function isShown({ attributes }: DumpElement): boolean {
+function isShown({ attributes }: DumpElement): boolean {
     return attributes["visible-to-user"] !== "false" && attributes.displayed !== "false"
 }
 

@@ -1,5 +1,6 @@
 import { isTextFieldClass, type UiNode } from "../node"
 import type { NamingField } from "../value-index"
+import { valueCondition } from "./condition"
 import { holdsRows, mayHoldRows, scrolls } from "./lists"
 import type { ToolView } from "./tool-view"
 
@@ -15,6 +16,8 @@ export interface Landmark {
 export type Barrier = "scrolling" | "rows" | "possibleRows"
 
 const NAMINGS: readonly NamingField[][] = [["resourceId"], ["contentDesc"], ["text"], ["resourceId", "contentDesc"], ["resourceId", "text"]]
+// The keyboard's window has these ids too, and uiautomator2 searches it along with the app's.
+const IN_EVERY_WINDOW = new Set<string | null>(["android:id/content", "android:id/statusBarBackground", "android:id/navigationBarBackground"])
 const LETTER = /[A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/
 const LONGEST_TITLE = 60
 
@@ -39,7 +42,8 @@ export class Landmarks {
         if (node.resourceId === null && node.contentDesc === null && node.text === null) return null
         let landmark = this.own.get(node)
         if (landmark === undefined) {
-            const named = this.firstNaming(node, (fields) => this.view.searchBy(node, ...fields))
+            const inThisApp = IN_EVERY_WINDOW.has(node.resourceId) ? valueCondition(node, "packageName") : null
+            const named = this.firstNaming(node, (fields) => this.view.searchBy(node, fields, inThisApp))
             landmark = named && { node, source: named.source, titled: named.fields.some((field) => field !== "resourceId" && isTitle(node[field])) }
             this.own.set(node, landmark)
         }

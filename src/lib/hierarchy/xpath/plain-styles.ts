@@ -28,14 +28,14 @@ export function absolutePath(view: ToolView, node: UiNode): Path {
 export function indexedPath(view: ToolView, node: UiNode): Path {
     const id = namingCondition(view.capture, node, "resourceId")
     const unique = id && !id.candidates.some((other) => other !== node && view.has(other) && id.accepts(other))
-    const source = unique && view.searchBy(node, "resourceId")
+    const source = unique && view.searchBy(node, ["resourceId"])
     return source ? { source, positional: false } : positionPath(view, node, (root) => countedRoot(view, root))
 }
 
 /** The class with the id, text or description, whichever first selects the node alone, or else the indexed path. */
 export function attributesPath(view: ToolView, node: UiNode): Path {
     for (const field of ["resourceId", "text", "contentDesc"] as const) {
-        const source = view.searchBy(node, field)
+        const source = view.searchBy(node, [field])
         if (source) return { source, positional: false }
     }
     return indexedPath(view, node)

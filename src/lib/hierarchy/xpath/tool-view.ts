@@ -75,8 +75,8 @@ export class ToolView {
     }
 
     /** Writes a step that tests some of a node's fields, if one selects it alone among its siblings or in the whole window. */
-    stepBy(node: UiNode, fields: readonly NamingField[], siblings?: readonly UiNode[]): string | null {
-        const conditions: Condition[] = []
+    stepBy(node: UiNode, fields: readonly NamingField[], siblings?: readonly UiNode[], also?: Condition | null): string | null {
+        const conditions = also ? [also] : []
         let candidates = siblings ?? this.capture.nodes
         for (const field of fields) {
             // Appium reports a slider's value in place of its text.
@@ -94,8 +94,8 @@ export class ToolView {
     }
 
     /** Writes `//tag[…]` on some of a node's fields, if that selects it alone. */
-    searchBy(node: UiNode, ...fields: NamingField[]): string | null {
-        const step = this.stepBy(node, fields)
+    searchBy(node: UiNode, fields: readonly NamingField[], also?: Condition | null): string | null {
+        const step = this.stepBy(node, fields, undefined, also)
         return step && `//${step}`
     }
 

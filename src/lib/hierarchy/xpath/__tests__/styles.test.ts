@@ -75,6 +75,11 @@ test("anchored and absolute hold with the status bar listed first", () => {
     expect(faultsOf(screen(view(), view()), [statusBar])).toEqual([])
 })
 
+test("anchored holds with the keyboard open, whose window has Android's content id too", () => {
+    const content = widget("FrameLayout", { rid: "android:id/content" }, view())
+    expect(faultsOf(screen(content), [elementOf(widget("FrameLayout", { pkg: "com.example.keyboard" }, content))])).toEqual([])
+})
+
 test("the audit notices a path that selects another node", () => {
     const { faults } = auditPaths(globalThis.libxml2, captureOf(screen(view({ text: "a" }), view({ text: "b" }))), elementOf(screen(view({ text: "b" }), view({ text: "a" }))))
     expect(faults).toContain("appium, attributes: //android.view.View[@text='a'] selects 1 node(s), not just n1")
