@@ -6,7 +6,9 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome"]
 
 /** Starts the Chromium that the CHROMIUM variable names, or else the one on the PATH. */
 export function launchChromium(): Promise<Browser> {
-    const onPath = String(process.env.PATH).split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    const onPath = String(process.env.PATH)
+        .split(delimiter)
+        .flatMap((folder) => NAMES.map((name) => join(folder, name)))
     const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path))
     if (!executablePath) throw new Error("Chromium was not found. Install it, or set CHROMIUM to its path.")
     // Playwright can lose track of the viewer's sandboxed frame when that gets a process of its own.

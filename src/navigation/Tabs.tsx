@@ -3,6 +3,7 @@ import type { ReactNode } from "react"
 import { PixelRatio } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "../components/ui/app-text"
+import { Glyph } from "../components/ui/glyph"
 import { FileCodeIcon, HouseIcon, ListTreeIcon, SettingsIcon } from "../components/ui/icons"
 import { usePalette } from "../context/PaletteContext"
 import { LETTERING } from "../lib/tokens"
@@ -16,10 +17,10 @@ const LARGEST_SCALE = 1.6
 
 const Tab = createBottomTabNavigator()
 const TABS = [
-    { name: "Home", page: Home, Glyph: HouseIcon },
-    { name: "Tree", page: Tree, Glyph: ListTreeIcon },
-    { name: "Exports", page: Exports, Glyph: FileCodeIcon },
-    { name: "Settings", page: Settings, Glyph: SettingsIcon },
+    { name: "Home", page: Home, icon: HouseIcon },
+    { name: "Tree", page: Tree, icon: ListTreeIcon },
+    { name: "Exports", page: Exports, icon: FileCodeIcon },
+    { name: "Settings", page: Settings, icon: SettingsIcon },
 ]
 
 /** The four tabs. The bar grows with the system's text size. */
@@ -39,8 +40,8 @@ export function Tabs(): ReactNode {
                 tabBarStyle: { height, elevation: 0 },
             }}
         >
-            {TABS.map(({ name, page, Glyph }) => (
-                <Tab.Screen key={name} name={name} component={page} options={{ tabBarAccessibilityLabel: `${name} tab`, tabBarIcon: ({ color }) => <Glyph size={20} color={color} /> }} />
+            {TABS.map(({ name, page, icon }) => (
+                <Tab.Screen key={name} name={name} component={page} options={{ tabBarAccessibilityLabel: `${name} tab`, tabBarIcon: ({ color }) => <Glyph icon={icon} size={20} colour={color} /> }} />
             ))}
         </Tab.Navigator>
     )

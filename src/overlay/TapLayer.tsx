@@ -13,6 +13,7 @@ export function TapLayer({ frame }: { frame: Frame }): ReactNode {
     return (
         <View
             aria-label="Captured screen"
+            collapsable={false}
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
             onResponderGrant={({ nativeEvent }) => {

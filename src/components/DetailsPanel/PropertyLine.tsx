@@ -8,12 +8,12 @@ import { IconButton } from "../ui/icon-button"
 import { CopyIcon } from "../ui/icons"
 import type { Property } from "./properties"
 
-const LONGEST_SHOWN = 1000
+const LONGEST_SHOWN = 400
 
 const styles = StyleSheet.create({
-    line: { flexDirection: "row", alignItems: "center", paddingLeft: GAP.large },
+    line: { flexDirection: "row", alignItems: "flex-start", paddingLeft: GAP.large },
     // A short value shares a line with its name, and a long one wraps below it.
-    words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: GAP.medium, rowGap: 2, paddingVertical: 10 },
+    words: { flex: 1, alignSelf: "center", flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: GAP.medium, rowGap: 2, paddingVertical: 10 },
     part: { maxWidth: "100%" },
 })
 

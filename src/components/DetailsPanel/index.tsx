@@ -1,4 +1,4 @@
-import type { ReactNode } from "react"
+import { useDeferredValue, type ReactNode } from "react"
 import { useCopy } from "../../hooks/useCopy"
 import type { Gate } from "../../hooks/useGate"
 import { nodeXml, subtreeXml, type Capture, type UiNode } from "../../lib/hierarchy"
@@ -34,6 +34,8 @@ function propertyGroup([title, properties]: [string, Property[]]): ReactNode {
 export function DetailsPanel({ capture, node, gate, onHighlight, onActions }: DetailsPanelProps): ReactNode {
     const copy = useCopy()
     const [identity, ...groups] = Object.entries(propertiesOf(capture, node))
+    // What lies below the XPaths is out of view at first, so it is drawn after the first frame.
+    const settled = useDeferredValue(true, false)
     const lock = gate.locked ? LockIcon : undefined
     const copyNode = (): void => gate.pass(() => copy("node XML", nodeXml(capture, node)))
     return (
@@ -46,8 +48,8 @@ export function DetailsPanel({ capture, node, gate, onHighlight, onActions }: De
             </ButtonBar>
             {propertyGroup(identity)}
             <LocatorGroup capture={capture} node={node} />
-            {groups.map(propertyGroup)}
-            <XmlGroup capture={capture} node={node} locked={gate.locked} onCopy={copyNode} />
+            {settled && groups.map(propertyGroup)}
+            {settled && <XmlGroup capture={capture} node={node} locked={gate.locked} onCopy={copyNode} />}
         </Scroller>
     )
 }

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list"
 import { useCallback, useMemo, useRef, useState, type ReactNode, type Ref } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
-import { countOf } from "../../lib/describe/names"
+import { countOf, withCommas } from "../../lib/describe/names"
 import type { Capture, UiNode } from "../../lib/hierarchy"
-import { GAP } from "../../lib/tokens"
+import { GAP, TARGET } from "../../lib/tokens"
 import { LARGE_TREE, searchView, toggled, uniformView, visibleRows, type TreeView } from "../../lib/tree"
 import { AppText } from "../ui/app-text"
 import { Banner } from "../ui/banner"
@@ -72,13 +72,14 @@ export function TreePanel({ capture, selected, onOpen, onTyping }: TreePanelProp
             </View>
             <View style={styles.status}>
                 <AppText kind="fine" colour="faded" aria-live="polite">
-                    {view.search ? countOf(view.search.count, "match", "matches") : `${rows.length.toLocaleString("en-US")} of ${countOf(capture.nodeCount, "element")}`}
+                    {view.search ? countOf(view.search.count, "match", "matches") : `${withCommas(rows.length)} of ${countOf(capture.nodeCount, "element")}`}
                 </AppText>
                 {capture.nodeCount > LARGE_TREE && <Banner tone="warning" message="Large capture: rows load as you scroll. Exports stay complete." />}
             </View>
             <FlashList
                 ref={list}
                 data={rows}
+                drawDistance={2 * TARGET}
                 CellRendererComponent={Cell}
                 initialScrollIndex={firstRow}
                 maintainVisibleContentPosition={NO_ANCHORING}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native"
 import { usePalette } from "../../context/PaletteContext"
 import { CORNER, GAP, tinted, type Tone } from "../../lib/tokens"
 import { AppText } from "./app-text"
+import { Glyph } from "./glyph"
 import { CircleAlertIcon, CircleCheckIcon } from "./icons"
 
 const styles = StyleSheet.create({
@@ -13,10 +14,9 @@ const styles = StyleSheet.create({
 /** A message on a tinted ground, with room for a button at its end. */
 export function Banner({ tone, message, children }: { tone: Tone; message: string; children?: ReactNode }): ReactNode {
     const colour = usePalette()[tone]
-    const Glyph = tone === "good" ? CircleCheckIcon : CircleAlertIcon
     return (
         <View role="alert" aria-live="polite" style={[styles.banner, tinted(colour)]}>
-            <Glyph size={16} color={colour} />
+            <Glyph icon={tone === "good" ? CircleCheckIcon : CircleAlertIcon} size={16} colour={colour} />
             <AppText style={styles.message}>{message}</AppText>
             {children}
         </View>

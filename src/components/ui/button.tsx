@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native"
 import { paletteStyles, usePalette } from "../../context/PaletteContext"
 import { CORNER, GAP, tinted } from "../../lib/tokens"
 import { AppText } from "./app-text"
+import { Glyph } from "./glyph"
 import type { Icon } from "./icons"
 import { Touchable } from "./touchable"
 
@@ -42,13 +43,13 @@ const useStyles = paletteStyles((palette) =>
 )
 
 /** A button with a title. In a `ButtonBar` it shares out the width. */
-export function Button({ title, label = title, onPress, look = "outlined", icon: Glyph, disabled, busy }: ButtonProps): ReactNode {
+export function Button({ title, label = title, onPress, look = "outlined", icon, disabled, busy }: ButtonProps): ReactNode {
     const styles = useStyles()
     const colour = usePalette()[COLOURS[look]]
     return (
         <Touchable label={label} onPress={onPress} disabled={disabled || busy} aria-busy={busy} style={styles.target}>
             <View style={[styles.face, styles[look]]}>
-                {busy ? <ActivityIndicator size="small" color={colour} /> : Glyph && <Glyph size={16} color={colour} />}
+                {busy ? <ActivityIndicator size="small" color={colour} /> : icon && <Glyph icon={icon} size={16} colour={colour} />}
                 <AppText colour={COLOURS[look]} style={styles.title}>
                     {title}
                 </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { usePalette } from "../../context/PaletteContext"
+import { Glyph } from "./glyph"
 import type { Icon } from "./icons"
 import { Touchable } from "./touchable"
 
@@ -15,10 +16,10 @@ interface IconButtonProps {
 const styles = StyleSheet.create({ target: { alignItems: "center", justifyContent: "center" } })
 
 /** A button that shows only an icon. */
-export function IconButton({ label, icon: Glyph, onPress, colour = "ink", disabled }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, onPress, colour = "ink", disabled }: IconButtonProps): ReactNode {
     return (
         <Touchable label={label} onPress={onPress} disabled={disabled} style={styles.target}>
-            <Glyph size={18} color={usePalette()[colour]} />
+            <Glyph icon={icon} colour={usePalette()[colour]} />
         </Touchable>
     )
 }

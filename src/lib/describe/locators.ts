@@ -18,7 +18,7 @@ export function locatorFor(capture: Capture, node: UiNode, style: XPathStyle, di
     const { source, positional } = pathFor(capture, node, style, dialect)
     const cautions = [
         positional && "Relies on a position",
-        positional && (style === "indexed" || style === "attributes") && "Holds for one window: uiautomator2 lists them all",
+        positional && (style === "indexed" || style === "attributes") && "One window only: unsafe in uiautomator2",
         capture.incomplete && "Incomplete capture: it may match more",
         dialect === "class" && !node.exposed && "Invisible: Appium will not find it by default",
         dialect === "class" && node.depth >= APPIUM_DEFAULT_DEPTH && "Very deep: raise Appium's snapshotMaxDepth",

@@ -32,7 +32,12 @@ export function hintFor({ nodes }: Capture, node: UiNode): string {
     return descendants === 0 ? "empty" : `holds ${countOf(descendants, "element")}`
 }
 
+/** Writes a whole number with commas. `toLocaleString` would cross into Java on Android, at every tap. */
+export function withCommas(count: number): string {
+    return String(count).replace(/\B(?=(\d{3})+$)/g, ",")
+}
+
 /** Writes a count with its noun. */
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
-    return `${count.toLocaleString("en-US")} ${count === 1 ? noun : plural}`
+    return `${withCommas(count)} ${count === 1 ? noun : plural}`
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { AppText } from "../../components/ui/app-text"
+import { Glyph } from "../../components/ui/glyph"
 import { ArrowDownIcon, ArrowLeftIcon, ArrowRightIcon, ArrowUpIcon, Grid2x2Icon, Minimize2Icon, RefreshCwIcon, type Icon } from "../../components/ui/icons"
 import { Touchable } from "../../components/ui/touchable"
 import { useAppState } from "../../context/AppStateContext"
@@ -21,11 +22,11 @@ const styles = StyleSheet.create({
     prompt: { flex: 1, minWidth: 120 },
 })
 
-function Tool({ title, label, icon: Glyph, on, onPress }: { title: string; label: string; icon: Icon; on?: boolean; onPress?(): void }): ReactNode {
+function Tool({ title, label, icon, on, onPress }: { title: string; label: string; icon: Icon; on?: boolean; onPress?(): void }): ReactNode {
     const palette = usePalette()
     return (
         <Touchable label={label} role={on === undefined ? "button" : "switch"} aria-checked={on} disabled={!onPress} onPress={onPress} style={styles.tool}>
-            <Glyph size={18} color={on ? palette.accent : palette.ink} />
+            <Glyph icon={icon} colour={on ? palette.accent : palette.ink} />
             <AppText kind="fine" colour={on ? "accent" : "faded"}>
                 {title}
             </AppText>

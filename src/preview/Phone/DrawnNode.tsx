@@ -12,6 +12,7 @@ import { shortClass, type UiNode } from "../../lib/hierarchy"
 export interface Paint {
     ground: string
     ink: string
+    /** See-through, since an image may lie over other nodes. */
     soft: string
     edge: string
     brand: string
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
 
 /** A dump has no font sizes, so this takes the largest at which the words fill no more than their box. */
 function fittingSize(words: string, width: number, height: number, largest: number): number {
-    const oneLine = Math.min(height * 0.76, width / (words.length * 0.54))
+    const oneLine = Math.min(height * 0.76, width / (words.length * 0.62))
     const wrapped = Math.min(height / 2.5, Math.sqrt((width * height) / (words.length * 0.85)), 14)
     return Math.max(6, Math.min(largest, Math.max(oneLine, wrapped)))
 }
@@ -48,9 +49,14 @@ function lookOf(node: UiNode, kind: string, { soft, edge, brand }: Paint): ViewS
     return node.clickable ? { borderWidth: 0.5, borderColor: soft } : {}
 }
 
+/** Flutter puts what a row says in its description. Elsewhere a parent's description repeats the text of its children. */
+function isNamedByDescription(node: UiNode): boolean {
+    return node.childCount === 0 || (node.className === "android.view.View" && node.clickable)
+}
+
 /** Tells whether a node leaves any mark on the screen. */
 export function isDrawn(node: UiNode): boolean {
-    return node.text !== null || node.clickable || node.checkable || (node.childCount === 0 && (node.contentDesc !== null || /Image|SeekBar/.test(node.className)))
+    return node.text !== null || node.clickable || node.checkable || (isNamedByDescription(node) && (node.contentDesc !== null || /Image|SeekBar/.test(node.className)))
 }
 
 /** A rough likeness of one node, from its class, bounds and text alone. */
@@ -59,7 +65,7 @@ export function DrawnNode({ node, scale, paint }: DrawnNodeProps): ReactNode {
     const box = { left: left / scale, top: top / scale, width: (right - left) / scale, height: (bottom - top) / scale }
     const kind = shortClass(node.className)
     const glyph = /Image/.test(kind) ? GLYPHS.get(node.contentDesc ?? "") : undefined
-    const words = glyph || kind === "SeekBar" ? null : (node.text ?? (node.childCount === 0 ? (node.contentDesc ?? node.hintText) : null))?.slice(0, 400)
+    const words = glyph || kind === "SeekBar" ? null : (node.text ?? (isNamedByDescription(node) ? (node.contentDesc ?? node.hintText) : null))?.slice(0, 400)
     const filled = kind === "Button" && node.text !== null
     const largest = kind === "TextView" && box.height < 40 ? 26 : /Image/.test(kind) ? 11 : 15
     const colour = filled ? paint.ground : node.clickable && kind === "TextView" ? paint.brand : paint.ink

@@ -20,7 +20,7 @@ test("a path is marked when it counts, when the capture is incomplete, and when 
     const cautions = (capture, style, dialect = "class") => locatorFor(capture, capture.nodes.at(-1), style, dialect).cautions.map((caution) => caution.split(":")[0])
     const hidden = captureOf(screen(view({ flags: { visible: false } }, view({ rid: "inside" }))), { includeInvisible: true })
     expect(cautions(captureOf(screen(view({ rid: "one" }))), "indexed")).toEqual([])
-    expect(cautions(captureOf(screen(view())), "indexed")).toEqual(["Relies on a position", "Holds for one window"])
+    expect(cautions(captureOf(screen(view())), "indexed")).toEqual(["Relies on a position", "One window only"])
     expect(cautions(captureOf(screen(view())), "absolute")).toEqual(["Relies on a position"])
     expect(cautions(captureOf(screen(), {}, { incomplete: true }), "anchored")).toEqual(["Incomplete capture"])
     expect([cautions(hidden, "indexed"), cautions(hidden, "indexed", "node")]).toEqual([["Invisible"], []])
