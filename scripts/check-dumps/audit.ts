@@ -44,7 +44,7 @@ export function auditPaths(engine: Engine, capture: Capture, window: DumpElement
 function expectedAttributes({ attributes }: DumpElement): [string, string][] {
     const { password, text = "", hint } = attributes
     const masked = password === "true" && (attributes["showing-hint"] ?? String(text === hint)) !== "true"
-    return XML_ATTRIBUTES.map((name) => [name, name === "text" && masked ? "•".repeat(text.length) : (attributes[name] ?? "")])
+    return XML_ATTRIBUTES.map((name) => [name, masked && ["text", "content-desc"].includes(name) && attributes[name] === text ? "•".repeat(text.length) : (attributes[name] ?? "")])
 }
 
 /** Checks that the XML of every node is one line that carries the file's own 17 attributes, in order. */

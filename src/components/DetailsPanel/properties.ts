@@ -1,6 +1,6 @@
 import { describeInputType } from "../../lib/describe/input-type"
 import { sizeOf, toDp } from "../../lib/describe/lengths"
-import { formatBounds, holdersOf, parentOf, type Capture, type NamingField, type UiNode } from "../../lib/hierarchy"
+import { descendantCount, formatBounds, holdersOf, isMasked, parentOf, type Capture, type NamingField, type UiNode } from "../../lib/hierarchy"
 
 /** One row of Details. The value is exactly what is copied. */
 export interface Property {
@@ -23,7 +23,7 @@ function naming(name: string, capture: Capture, node: UiNode, field: NamingField
     const value = node[field]
     const shortened = field !== "resourceId"
     if (value === null) return { name, value }
-    if (field === "text" && node.password && !node.showingHint) return { name, value, shortened, note: { text: "masked", tone: "faded" } }
+    if (isMasked(node, field)) return { name, value, shortened, note: { text: "masked", tone: "faded" } }
     const { length } = holdersOf(capture, field, value)
     return { name, value, shortened, note: length === 1 ? { text: "unique", tone: "good" } : { text: `shared by ${length} elements`, tone: "warning" } }
 }
@@ -82,7 +82,7 @@ export function propertiesOf(capture: Capture, node: UiNode): PropertyGroups {
             plain("Depth", node.depth),
             plain("Drawing order", node.drawingOrder),
             plain("Children", node.childCount),
-            plain("Descendants", node.endSlot - node.slot - 1),
+            plain("Descendants", descendantCount(node)),
             plain("Parent class", parentOf(capture, node)?.className ?? null),
             plain("Window title", capture.windowTitle),
         ],

@@ -1,4 +1,4 @@
-import { shortClass, shortId, type Capture, type UiNode } from "../hierarchy"
+import { descendantCount, shortClass, shortId, type Capture, type UiNode } from "../hierarchy"
 
 const LONGEST_LABEL = 80
 const NODES_SEARCHED = 30
@@ -26,7 +26,7 @@ export function labelOf(node: UiNode): string {
 export function hintFor({ nodes }: Capture, node: UiNode): string {
     const own = labelOf(node)
     if (own) return own
-    const descendants = node.endSlot - node.slot - 1
+    const descendants = descendantCount(node)
     const inner = descendants <= NODES_SEARCHED && nodes.slice(node.slot + 1, node.endSlot).find(wordsOf)
     if (inner) return `holds “${wordsOf(inner)}”`
     return descendants === 0 ? "empty" : `holds ${countOf(descendants, "element")}`

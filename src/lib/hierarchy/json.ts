@@ -11,7 +11,9 @@ function opening(fields: object): string {
 }
 
 function nodeOpening(node: UiNode): string {
-    return opening({ ...node, captureId: undefined, exposed: undefined, slot: undefined, parentSlot: undefined, endSlot: undefined })
+    // What a person knows a node by comes first, since a phone shows only the start of a line.
+    const { className, text, ...rest } = node
+    return opening({ className, text, ...rest, captureId: undefined, exposed: undefined, slot: undefined, parentSlot: undefined, endSlot: undefined })
 }
 
 /** Writes the whole capture as JSON with `children` arrays. A node takes one line, since a line for each field would be mostly indentation in a deep tree. */

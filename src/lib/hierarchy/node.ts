@@ -56,9 +56,19 @@ export interface UiNode {
 const NO_FLAGS: NonNullable<NodeRecord["flags"]> = {}
 const NO_ACTIONS: readonly string[] = []
 
+function masked(password: string): string {
+    return "•".repeat(password.length)
+}
+
+/** Tells whether a node's value stands for a password. Some apps repeat it as the description. */
+export function isMasked(node: UiNode, field: "resourceId" | "text" | "contentDesc"): boolean {
+    return node.password && !node.showingHint && field !== "resourceId" && node[field] === node.text
+}
+
 /** Makes the node for a record. This is the only way in, so no password gets past it. */
 export function createNode(record: NodeRecord, captureId: string, slot: number, parent: UiNode | undefined): UiNode {
     const { b, text, flags = NO_FLAGS } = record
+    const secret = flags.password && !flags.showingHint ? text : null
     const visible = flags.visible === true
     return {
         id: record.id,
@@ -69,8 +79,8 @@ export function createNode(record: NodeRecord, captureId: string, slot: number, 
         className: record.cls || "",
         packageName: record.pkg || "",
         resourceId: record.rid || null,
-        text: text && flags.password && !flags.showingHint ? "•".repeat(text.length) : text || null,
-        contentDesc: record.desc || null,
+        text: secret ? masked(secret) : text || null,
+        contentDesc: secret && record.desc === secret ? masked(secret) : record.desc || null,
         hintText: record.hint || null,
         bounds: { left: b[0], top: b[1], right: b[2], bottom: b[3] },
         checkable: flags.checkable === true,

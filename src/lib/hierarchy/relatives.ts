@@ -25,6 +25,11 @@ export function previousSiblingOf(capture: Capture, node: UiNode): UiNode | null
     return previous
 }
 
+/** Counts the nodes below a node. */
+export function descendantCount({ slot, endSlot }: UiNode): number {
+    return endSlot - slot - 1
+}
+
 /** Returns a node's children, or the roots for null. */
 export function childrenOf({ nodes }: Capture, parent: UiNode | null): UiNode[] {
     const children: UiNode[] = []

@@ -29,7 +29,7 @@ test("invisible nodes go with their subtrees, and leave a gap in the index", () 
 })
 
 test("a password is in nothing that comes from the capture", () => {
-    const capture = captureOf(screen(widget("EditText", { text: "hunter2", flags: { password: true } })))
+    const capture = captureOf(screen(widget("EditText", { text: "hunter2", desc: "hunter2", flags: { password: true } })))
     const paths = ["indexed", "attributes", "anchored", "absolute"].map((style) => xpathFor(capture, capture.nodes[1], style))
     expect(capture.nodes[1].text).toBe("•••••••")
     expect([JSON.stringify(capture), hierarchyXml(capture), hierarchyJson(capture), ...paths].join()).not.toContain("hunter2")

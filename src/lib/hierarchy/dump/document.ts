@@ -24,6 +24,11 @@ function cutOut(text: string): string {
     return text.slice(0, start).replace(/[^\n]+/g, "") + element
 }
 
+/** The parser quotes the value that it stumbled on, which may be a password. */
+function withoutValues(message: string): string {
+    return message.startsWith("attribute ") ? "an attribute is malformed" : message.split("\n")[0].slice(0, 160)
+}
+
 /** Parses a dump's text to its `<hierarchy>` element, or throws with the cause. */
 export function parseHierarchy(text: string): Element {
     checkSize(text.length)
@@ -37,7 +42,7 @@ export function parseHierarchy(text: string): Element {
         onError(_level, message, context) {
             // An app may really show U+FFFD. Every other warning is a guess at broken markup.
             if (message.includes("replacement character")) return
-            fault ||= `The dump is not well-formed XML near line ${context.locator.lineNumber}: ${message.split("\n")[0].slice(0, 160)}`
+            fault ||= `The dump is not well-formed XML near line ${context.locator.lineNumber}: ${withoutValues(message)}`
             throw new Error(fault)
         },
     })

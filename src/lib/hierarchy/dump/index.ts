@@ -29,6 +29,10 @@ function windowArea([{ b }]: NodeRecord[]): number {
     return areaOf({ left: b[0], top: b[1], right: b[2], bottom: b[3] })
 }
 
+function extentOf(records: NodeRecord[], least: [number, number]): [number, number] {
+    return records.reduce(([width, height], { b }) => [Math.max(width, b[2]), Math.max(height, b[3])], least)
+}
+
 /** Reads a `uiautomator dump`, a uiautomator2 dump or an Appium page source. Returns one snapshot a window, the largest first, or throws with the cause. */
 export function parseDump(text: string): Snapshot[] {
     const hierarchy = parseHierarchy(text)
@@ -36,10 +40,11 @@ export function parseDump(text: string): Snapshot[] {
         .map(readWindow)
         .sort((a, b) => windowArea(b) - windowArea(a) || b.length - a.length)
 
-    // Only Appium gives the screen's size, and it leaves out the navigation bar, so the nodes have the last word.
-    const everyRecord = windows.flat()
-    const screenWidth = everyRecord.reduce((width, { b }) => Math.max(width, b[0], b[2]), integer(hierarchy, "width") ?? 0)
-    const screenHeight = everyRecord.reduce((height, { b }) => Math.max(height, b[1], b[3]), integer(hierarchy, "height") ?? 0)
+    // Only Appium gives the screen's size, and it leaves out the navigation bar. The rest is known from the windows and whatever overlaps them.
+    const roots = windows.map(([root]) => root)
+    const [width, height] = extentOf(roots, [integer(hierarchy, "width") ?? 0, integer(hierarchy, "height") ?? 0])
+    const onScreen = windows.flat().filter(({ b }) => width * height === 0 || (b[0] < width && b[1] < height))
+    const [screenWidth, screenHeight] = extentOf(onScreen, [width, height])
     const rotation = integer(hierarchy, "rotation") ?? 0
     return (windows.length > 0 ? windows : [[]]).map((records) => ({ records, screenWidth, screenHeight, rotation }))
 }

@@ -1,5 +1,5 @@
 import type { Capture } from "../capture"
-import type { UiNode } from "../node"
+import { isMasked, type UiNode } from "../node"
 import { holdersOf, looseHoldersOf, normalizeSpace, type NamingField } from "../value-index"
 import { withoutForbidden } from "../xml-text"
 
@@ -45,7 +45,7 @@ export function valueCondition(node: UiNode, field: keyof typeof ATTRIBUTES): Co
 /** Tests for a node's id, text or description. A password's bullets are never used, since the tool sees something else. */
 export function namingCondition(capture: Capture, node: UiNode, field: NamingField): NamingCondition | null {
     const value = node[field]
-    if (value === null || (field === "text" && node.password && !node.showingHint)) return null
+    if (value === null || isMasked(node, field)) return null
     const condition = valueCondition(node, field)
     if (!condition) return null
     const holders = BREAK.test(value) || value.includes("?") ? looseHoldersOf : holdersOf

@@ -1,7 +1,6 @@
 import type { Capture } from "../capture"
 import type { UiNode } from "../node"
-import { anchoredPath } from "./anchored"
-import { Landmarks } from "./landmarks"
+import { AnchoredPaths } from "./anchored"
 import { absolutePath, attributesPath, indexedPath } from "./plain-styles"
 import { ToolView, type Dialect, type Path } from "./tool-view"
 
@@ -15,11 +14,11 @@ type Writer = Record<XPathStyle, (node: UiNode) => Path>
 const writers = new WeakMap<Capture, Record<string, Writer | undefined>>()
 
 function createWriter(view: ToolView): Writer {
-    const landmarks = new Landmarks(view)
+    const anchored = new AnchoredPaths(view)
     return {
         indexed: (node) => indexedPath(view, node),
         attributes: (node) => attributesPath(view, node),
-        anchored: (node) => anchoredPath(view, landmarks, node),
+        anchored: (node) => anchored.to(node),
         absolute: (node) => absolutePath(view, node),
     }
 }

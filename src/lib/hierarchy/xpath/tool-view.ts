@@ -20,19 +20,26 @@ interface Descent {
 }
 
 const ANY = "*"
+const LONG_LIST = 32
 const PLAIN_NAME = /^[A-Za-z_][\w-]*(\.[\w-]+)*$/
 
 /** A capture as one kind of tool sees it: which nodes there are, what their tags are, and so what a step selects. */
 export class ToolView {
     private readonly tags = new Map<string, string>()
     private readonly families = new Map<UiNode | null, UiNode[]>()
+    /** By slot: the place among siblings of one tag, or minus the place among all, or 0 until counted. */
+    private readonly positions: Int32Array
+    /** Steps known to select several of a long list of candidates, so that each is found out once. */
+    private readonly ambiguous = new WeakMap<readonly UiNode[], Set<string>>()
     private lastDescent: Descent | null = null
 
     constructor(
         readonly capture: Capture,
         readonly dialect: Dialect,
         private readonly exposedOnly: boolean
-    ) {}
+    ) {
+        this.positions = new Int32Array(capture.nodeCount)
+    }
 
     /** Tells whether the tool lists a node at all. */
     has(node: UiNode): boolean {
@@ -65,13 +72,17 @@ export class ToolView {
     /** Writes the step for a node if it would select none of the other candidates, or else returns null. */
     stepAmong(node: UiNode, conditions: readonly Condition[], candidates: readonly UiNode[]): string | null {
         const tag = this.tagOf(node)
-        for (const other of candidates) {
-            if (other === node || !this.has(other)) continue
+        const step = conditions.length === 0 ? tag : `${tag}[${conditions.map((condition) => condition.source).join(" and ")}]`
+        const known = this.ambiguous.get(candidates)
+        if (known?.has(step)) return null
+        const isRival = (other: UiNode): boolean => {
             const otherTag = this.tagOf(other)
             // A tag that the tools disagree on may turn out to be any other.
-            if ((otherTag === tag || otherTag === ANY || tag === ANY) && conditions.every((condition) => condition.accepts(other))) return null
+            return (otherTag === tag || otherTag === ANY || tag === ANY) && other !== node && this.has(other) && conditions.every((condition) => condition.accepts(other))
         }
-        return conditions.length === 0 ? tag : `${tag}[${conditions.map((condition) => condition.source).join(" and ")}]`
+        if (!candidates.some(isRival)) return step
+        if (candidates.length > LONG_LIST) this.ambiguous.set(candidates, (known ?? new Set<string>()).add(step))
+        return null
     }
 
     /** Writes a step that tests some of a node's fields, if one selects it alone among its siblings or in the whole window. */
@@ -101,19 +112,10 @@ export class ToolView {
 
     /** Writes the step from a node's parent that counts siblings. */
     positionStep(node: UiNode): string {
-        const { nodes } = this.capture
-        const tag = this.tagOf(node)
-        let countable = tag !== ANY
-        let namesakes = 0
-        let before = 0
-        for (let sibling = nodes[node.parentSlot + 1]; sibling !== node; sibling = nodes[sibling.endSlot]) {
-            if (!this.has(sibling)) continue
-            before++
-            const siblingTag = sibling.className === node.className ? tag : this.tagOf(sibling)
-            if (siblingTag === tag) namesakes++
-            else if (siblingTag === ANY) countable = false
-        }
-        return countable ? `${tag}[${namesakes + 1}]` : `${ANY}[${before + 1}]`
+        if (node.slot === node.parentSlot + 1) return `${this.tagOf(node)}[1]`
+        if (this.positions[node.slot] === 0) this.countSiblings(node)
+        const position = this.positions[node.slot]
+        return position > 0 ? `${this.tagOf(node)}[${position}]` : `${ANY}[${-position}]`
     }
 
     /** Returns a node's root, and the steps by position from there. Three styles ask in turn, so the last answer is kept. */
@@ -124,5 +126,20 @@ export class ToolView {
         let root = node
         for (; root.parentSlot >= 0; root = nodes[root.parentSlot]) steps.push(this.positionStep(root))
         return (this.lastDescent = { node, root, steps: steps.reverse().join("/") })
+    }
+
+    /** Once a sibling's tag is uncertain, it and all after it can be counted only among all siblings. */
+    private countSiblings(node: UiNode): void {
+        const counts = new Map<string, number>()
+        let countable = true
+        let place = 0
+        for (const sibling of this.siblingsOf(node)) {
+            const tag = this.tagOf(sibling)
+            const count = (counts.get(tag) ?? 0) + 1
+            counts.set(tag, count)
+            countable &&= tag !== ANY
+            place++
+            this.positions[sibling.slot] = countable ? count : -place
+        }
     }
 }

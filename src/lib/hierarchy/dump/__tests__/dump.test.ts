@@ -64,6 +64,15 @@ test.each([
     expect(() => parseDump(text)).toThrow(message)
 })
 
+test("a message does not repeat a value, which may be a password", () => {
+    expect(() => parseDump(dump(node('password="true" text=hunter2')))).toThrow(/line 1: an attribute is malformed$/)
+})
+
+test("the screen takes in what overlaps its windows, and not what lies wholly outside", () => {
+    const [{ screenWidth, screenHeight }] = parseDump(dump(node("", '<node bounds="[0,1200][720,1300]"/><node bounds="[0,9000][720,9100]"/>')))
+    expect([screenWidth, screenHeight]).toEqual([720, 1300])
+})
+
 test("each limit is exact", () => {
     const nested = (levels) => dump('<node bounds="[0,0][1,1]">'.repeat(levels) + "</node>".repeat(levels))
     const wide = (count) => dump(node("", '<node bounds="[0,0][1,1]"/>'.repeat(count - 1)))

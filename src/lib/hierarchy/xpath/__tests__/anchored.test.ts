@@ -32,6 +32,33 @@ test("a row is named by its title, not by a time that comes first", () => {
     expect(anchoredOf(screen(row("09:30", "Stand-up"), row("11:00", "Review")), "ImageView").source).toBe("//android.widget.TextView[@text='Stand-up']/../android.widget.ImageView")
 })
 
+test.each([
+    ["an initial", ["A", "B", "C"], ["Alder", "Birch", "Cedar"]],
+    ["a status that only one row has", ["Unread", "Read", "Read"], ["Alder", "Birch", "Cedar"]],
+    ["a status beside a number", ["Shipped", "Open", "Open"], ["#1460", "#1461", "#1462"]],
+])("a row is named by what differs in every row, not by %s", (_, leading, labels) => {
+    const rows = labels.map((text, at) => view({}, widget("TextView", { text: leading[at] }), widget("TextView", { text }), widget("Switch")))
+    expect(anchoredOf(screen(widget("ListView", {}, ...rows)), "Switch").source).toBe(`//android.widget.TextView[@text='${labels[0]}']/../android.widget.Switch`)
+})
+
+test("a row whose label is also the screen's title is found within its list", () => {
+    const list = widget("ListView", { rid: "list" }, settingsRow("Wi-Fi"), settingsRow("Bluetooth"))
+    expect(anchoredOf(screen(widget("TextView", { rid: "title", text: "Wi-Fi" }), list), "Switch")).toEqual({
+        source: "//android.widget.ListView[@resource-id='list']/android.widget.LinearLayout[.//*[@text='Wi-Fi']]/android.widget.Switch",
+        positional: false,
+    })
+})
+
+test("a list of two rows is not found through one of them", () => {
+    const capture = captureOf(screen(view(), view({}, widget("ScrollView", {}, view({}, settingsRow("Wi-Fi"), settingsRow("Bluetooth"))))))
+    expect(
+        capture.nodes
+            .slice(0, 5)
+            .map((node) => xpathFor(capture, node, "anchored"))
+            .join()
+    ).not.toContain("@text")
+})
+
 test("in a flat form a field is found from the label above it, and is marked as counting", () => {
     const line = (top, props, name) => widget(name, { ...props, b: [0, top, 500, top + 50] })
     const form = screen(line(0, { text: "Email" }, "TextView"), line(50, {}, "EditText"), line(100, { text: "City" }, "TextView"), line(150, {}, "EditText"))
@@ -43,6 +70,9 @@ const rowShapes = {
     "label only": (label) => [widget("TextView", { text: label })],
     "no ids": (label) => [view({}, view(), view({}, view({ text: label }), view({ text: "same" })), view())],
     "three columns": (label) => [view({}, ...[label, "a", "b"].map((text) => view({}, view({ text }))))],
+    "label in a swiping strip": (label) => [view({}, widget("HorizontalScrollView", {}, view({ text: label })), widget("Switch"))],
+    "label twice": (label) => [view({}, view({ text: label }), view({ text: label }), widget("Switch"))],
+    "field before its label": (label, at) => ["EditText", "TextView"].map((name) => widget(name, { text: name === "TextView" ? label : null, b: [0, at * 50, 500, at * 50 + 50] })),
     described: (label) => [view({ desc: `${label}\nUnread` }, widget("ImageView"), widget("Button", { desc: "Delete" }))],
     flattened: (label, at) => ["ImageView", "TextView", "Switch"].map((name) => widget(name, { text: name === "TextView" ? label : null, b: [0, at * 50, 500, at * 50 + 50] })),
 }
