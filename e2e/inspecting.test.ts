@@ -46,6 +46,15 @@ test("on a touch screen, a tap where the sheet then appears presses nothing in i
     expect(await page.getByTestId("summary-id").textContent()).toBe("com.example.pantry:id/add")
 })
 
+test("pressing Next again where the sheet just was selects nothing beneath it", async () => {
+    const { page, press, tap } = await open()
+    await press("Shopping list")
+    await tap(24, 1100)
+    const { x, y } = await page.getByLabel("Select the next sibling").boundingBox()
+    await page.mouse.click(x + 24, y + 24, { clickCount: 3, delay: 20 })
+    expect(await page.getByTestId("outline").getAttribute("y")).toBe(String((88 + 4 * 72) * 3))
+})
+
 test("a dump saved by PowerShell reads like a clean one, and a refused file leaves it open", async () => {
     const { page, tap, copy, openDump } = await open()
     await openDump(Buffer.from(`\ufeff${dumpWith("Größe 设置")}UI hierchary dumped to: /dev/tty\r\n`, "utf16le"))

@@ -5,7 +5,9 @@ const open = usingPreview()
 
 async function unlabelledOrSmall(page) {
     const controls = page.getByTestId("phone").locator("button, input, a, [role=button], [role=radio], [role=switch], [role=tab], [role=slider]").filter({ visible: true })
-    return controls.evaluateAll((all) => all.filter((one) => !one.getAttribute("aria-label") || one.offsetWidth < 48 || one.offsetHeight < 48).map((one) => one.outerHTML.slice(0, 200)))
+    return controls.evaluateAll((all) =>
+        all.filter((one) => one.checkVisibility() && (!one.getAttribute("aria-label") || one.offsetWidth < 48 || one.offsetHeight < 48)).map((one) => one.outerHTML.slice(0, 200))
+    )
 }
 
 test("from onboarding through capture, tree, unlock, export and the viewer, to a reload", async () => {
@@ -16,7 +18,7 @@ test("from onboarding through capture, tree, unlock, export and the viewer, to a
     }
     for (const name of ["Agree", "Open accessibility settings", "Use Nodepick", "Back"]) await press(name)
     await see("On")
-    for (const name of ["Start inspecting", "Allow display over other apps", "Allow for Nodepick", "Back", "Start inspecting", "Leave Nodepick", "Inspect this screen"]) await press(name)
+    for (const name of ["Start inspecting", "Allow display over other apps", "Allow for Nodepick", "Back", "Leave Nodepick", "Inspect this screen"]) await press(name)
     await tap(540, 700)
     for (const name of ["Select the parent", "Details", "Close", "Open Nodepick", "Settings tab", "Tree tab", "Collapse all"]) await press(name)
     await see("1 of 18 elements")

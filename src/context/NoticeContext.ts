@@ -3,7 +3,7 @@ import { createSignal } from "../lib/store"
 
 /** A short word on how something went. */
 export interface Notice {
-    tone: "good" | "error"
+    tone: "good" | "warning" | "error"
     message: string
 }
 

@@ -10,6 +10,6 @@ export function useCopy(): (what: string, value: string, cautions?: readonly str
     return async (what, value, cautions = []) => {
         const copied = await setStringAsync(value).catch(() => false)
         const advice = value.length > LIKELY_TOO_LONG ? " It is too long for the clipboard, so share an export instead." : ""
-        notify(copied ? { tone: "good", message: [`Copied ${what}`, ...cautions].join("\n") } : { tone: "error", message: `Could not copy ${what}.${advice}` })
+        notify(copied ? { tone: cautions.length > 0 ? "warning" : "good", message: [`Copied ${what}`, ...cautions].join("\n") } : { tone: "error", message: `Could not copy ${what}.${advice}` })
     }
 }

@@ -8,10 +8,12 @@ import { isLandscape, SHEET_SHARE, type Dock, type Frame } from "./geometry"
 interface DockedProps {
     frame: Frame
     dock: Dock
-    /** The sheet is as high as its content, a panel takes a share of the screen, and with the keyboard open it fills the shrunken window. */
-    size: "sheet" | number | "full"
+    /** The sheet is as high as its content, and may grow for a warning. A panel takes a share of the screen, or with the keyboard open all of the shrunken window. */
+    size: "sheet" | "warningSheet" | number | "full"
     children: ReactNode
 }
+
+const WARNING_ROOM = 64
 
 const useStyles = paletteStyles((palette) =>
     StyleSheet.create({ surface: { position: "absolute", overflow: "hidden", backgroundColor: palette.sheet, borderWidth: 1, borderColor: palette.strongLine, borderRadius: CORNER.sheet } })
@@ -26,14 +28,14 @@ export function useClearance(frame: Frame): EdgeInsets {
 function placeOf({ frame, dock, size }: Omit<DockedProps, "children">, clear: EdgeInsets): ViewStyle {
     if (size === "full") return { top: 0, bottom: 0, left: 0, right: 0, borderRadius: 0, paddingTop: clear.top }
     if (isLandscape(frame)) {
-        const across = { top: clear.top, width: frame.width * (size === "sheet" ? SHEET_SHARE : size), maxHeight: frame.height - clear.top - clear.bottom }
+        const across = { top: clear.top, width: frame.width * (typeof size === "number" ? size : SHEET_SHARE), maxHeight: frame.height - clear.top - clear.bottom }
         const edge =
             dock === "start"
                 ? { left: -1, paddingLeft: clear.left, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 }
                 : { right: -1, paddingRight: clear.right, borderTopRightRadius: 0, borderBottomRightRadius: 0 }
-        return { ...across, ...edge, height: size === "sheet" ? undefined : across.maxHeight }
+        return { ...across, ...edge, height: typeof size === "number" ? across.maxHeight : undefined }
     }
-    const height = size === "sheet" ? { maxHeight: frame.height * SHEET_SHARE } : { height: frame.height * size }
+    const height = typeof size === "number" ? { height: frame.height * size } : { maxHeight: frame.height * SHEET_SHARE + (size === "warningSheet" ? WARNING_ROOM : 0) }
     const edge =
         dock === "start"
             ? { top: -1, paddingTop: clear.top, borderTopLeftRadius: 0, borderTopRightRadius: 0 }

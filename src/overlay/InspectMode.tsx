@@ -44,6 +44,7 @@ export function InspectMode({ frame }: { frame: Frame }): ReactNode {
     const [foldedAt, setFoldedAt] = useState<SessionState | null>(null)
     // The sheet comes out by itself when it has something new to warn of.
     const folded = foldedAt?.window === state.window && (!miss || foldedAt.selection === selection)
+    const warned = warningsOf(state).length > 0
     const onScreen = state.window === "stale" ? null : capture
 
     useEffect(() => host.onBack(() => (typing.active ? void typing.stop() : routes.closePanel())), [host, routes, typing])
@@ -60,21 +61,20 @@ export function InspectMode({ frame }: { frame: Frame }): ReactNode {
             )
         }
         if (folded) return <FoldedPill frame={frame} dock={dock} onUnfold={() => setFoldedAt(null)} onMove={moveDock} />
-        if (!unfolded && !node && capture?.nodeCount && warningsOf(state).length === 0) return <OpeningPill frame={frame} onUnfold={() => setUnfolded(true)} onClose={host.close} />
+        if (!unfolded && !node && capture?.nodeCount && !warned) return <OpeningPill frame={frame} onUnfold={() => setUnfolded(true)} onClose={host.close} />
         return (
-            <Docked frame={frame} dock={dock} size="sheet">
+            <Docked frame={frame} dock={dock} size={warned ? "warningSheet" : "sheet"}>
                 <Sheet gate={gate} onFold={() => setFoldedAt(state)} />
             </Docked>
         )
     }
 
     return (
-        <>
-            <TapLayer frame={frame} />
+        <TapLayer frame={frame}>
             {onScreen && showAllBounds && <AllBounds capture={onScreen} frame={frame} colour={overlayColor} />}
             {onScreen && node && <Outline capture={onScreen} node={node} frame={frame} dock={dock} colour={overlayColor} />}
             {controls()}
             <NoticeBar place={dock === "end" ? { top: clear.top + GAP.small } : { bottom: clear.bottom + GAP.small }} />
-        </>
+        </TapLayer>
     )
 }

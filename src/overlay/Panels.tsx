@@ -42,11 +42,19 @@ export function Panels({ capture, panels, gate, typing }: PanelsProps): ReactNod
     )
 
     const body = (panel: PanelName): ReactNode => {
-        if (panel === "tree")
-            return <TreePanel key={`${capture.id} ${capture.nodeCount}`} capture={capture} selected={node} onOpen={openDetails} onTyping={(on) => (on ? typing.start() : typing.stop())} />
+        if (panel === "tree") return <TreePanel capture={capture} selected={node} onOpen={openDetails} onTyping={(on) => (on ? typing.start() : typing.stop())} />
         if (!node) return null
         if (panel === "details") return <DetailsPanel capture={capture} node={node} gate={gate} onHighlight={routes.closePanels} onActions={() => routes.openPanel("actions")} />
-        return <ActionsPanel key={node.id} node={node} log={log} onTyping={typing.start} onPerform={(action, text) => typing.stop().then(() => session.perform(node, action, text))} />
+        return (
+            <ActionsPanel
+                key={node.id}
+                node={node}
+                log={log}
+                onTyping={typing.start}
+                onCaptureAgain={services.host.captureAgain}
+                onPerform={(action, text) => typing.stop().then(() => session.perform(node, action, text))}
+            />
+        )
     }
 
     const title = top === "tree" || !node ? "Tree" : `${top === "details" ? "Details" : "Actions"} · ${kindOf(node)}`

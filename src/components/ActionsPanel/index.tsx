@@ -17,6 +17,7 @@ interface ActionsPanelProps {
     log: readonly ActionLog[]
     onPerform(action: ActionName, text?: string): Promise<unknown>
     onTyping(): void
+    onCaptureAgain(): void
 }
 
 const WITHOUT_TEXT: ActionName[] = ["tap", "longPress", "focus", "scrollForward", "scrollBackward"]
@@ -27,7 +28,7 @@ function outcomeOf({ action, result }: ActionLog): string {
 }
 
 /** The six actions on one element, each enabled only if the element lists it, and the log of those done to it. */
-export function ActionsPanel({ node, log, onPerform, onTyping }: ActionsPanelProps): ReactNode {
+export function ActionsPanel({ node, log, onPerform, onTyping, onCaptureAgain }: ActionsPanelProps): ReactNode {
     const [text, setText] = useState("")
     const [running, setRunning] = useState<ActionName | null>(null)
     const entries = log.filter(({ nodeId }) => nodeId === node.id)
@@ -46,7 +47,15 @@ export function ActionsPanel({ node, log, onPerform, onTyping }: ActionsPanelPro
 
     return (
         <Scroller>
-            {running ? <Banner tone="accent" message={`${ACTIONS[running].title}…`} /> : latest && <Banner tone={TONES[latest.result]} message={outcomeOf(latest)} />}
+            {running ? (
+                <Banner tone="accent" message={`${ACTIONS[running].title}…`} />
+            ) : (
+                latest && (
+                    <Banner tone={TONES[latest.result]} message={outcomeOf(latest)}>
+                        {latest.result === "stale" && <Button title="Capture again" look="tinted" onPress={onCaptureAgain} />}
+                    </Banner>
+                )
+            )}
             {offers(node, "setText") && (
                 <Field
                     label="Text to set"

@@ -38,8 +38,7 @@ function Cell({ ref, style, children }: ViewProps & { ref: Ref<View> }): ReactNo
     )
 }
 
-/** The capture as a tree that can be folded and searched. It opens at the selected element. Give it a new key for each capture. */
-export function TreePanel({ capture, selected, onOpen, onTyping }: TreePanelProps): ReactNode {
+function CaptureTree({ capture, selected, onOpen, onTyping }: TreePanelProps): ReactNode {
     const [query, setQuery] = useState("")
     const [view, setView] = useState(() => uniformView(capture, true))
     const rows = useMemo(() => visibleRows(capture, view), [capture, view])
@@ -91,4 +90,9 @@ export function TreePanel({ capture, selected, onOpen, onTyping }: TreePanelProp
             />
         </View>
     )
+}
+
+/** The capture as a tree that can be folded and searched. It opens at the selected element, and starts over with each capture. */
+export function TreePanel(props: TreePanelProps): ReactNode {
+    return <CaptureTree key={`${props.capture.id} ${props.capture.nodeCount}`} {...props} />
 }

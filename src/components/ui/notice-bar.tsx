@@ -5,7 +5,7 @@ import { paletteStyles } from "../../context/PaletteContext"
 import { CORNER, GAP } from "../../lib/tokens"
 import { Banner } from "./banner"
 
-const SHORTEST_MS = { good: 1500, error: 5000 }
+const SHORTEST_MS = { good: 1500, warning: 1500, error: 5000 }
 const MS_PER_CHARACTER = 35
 
 const useStyles = paletteStyles((palette) =>

@@ -32,6 +32,14 @@ export function hintFor({ nodes }: Capture, node: UiNode): string {
     return descendants === 0 ? "empty" : `holds ${countOf(descendants, "element")}`
 }
 
+/** Sets a listed node apart from wrappers that look the same: its depth, and a letter where others of its class share that too. */
+export function levelAmong(nodes: readonly UiNode[], at: number): string {
+    const { depth, className } = nodes[at]
+    const peers = nodes.filter((node) => node.depth === depth && node.className === className)
+    const place = peers.indexOf(nodes[at])
+    return peers.length === 1 ? String(depth) : `${depth}${place < 26 ? String.fromCharCode(97 + place) : `.${place + 1}`}`
+}
+
 /** Writes a whole number with commas. `toLocaleString` would cross into Java on Android, at every tap. */
 export function withCommas(count: number): string {
     return String(count).replace(/\B(?=(\d{3})+$)/g, ",")

@@ -1,6 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat"
 import * as v from "valibot"
 import type { FileFacts } from "../files/types"
+import { STORED_MOMENT } from "../storage"
 
 /** The forms in which a capture is exported. */
 export type ExportFormat = "xml" | "json"
@@ -19,6 +20,7 @@ export interface ExportFile {
 }
 
 const LONGEST_NAME = 80
+const VISIBLE = /[^\s\0-\x1f\u200b-\u200f\u202a-\u202e\u2060-\u206f]/
 // A file name holds 255 bytes, and a character takes up to four.
 const LONGEST_SHARED_STEM = 60
 
@@ -32,7 +34,7 @@ function isTaken(name: string, others: readonly ExportFile[]): boolean {
 
 /** Says what is wrong with a name, or returns null if it can be used beside the others. */
 export function nameFault(name: string, others: readonly ExportFile[]): string | null {
-    if (name === "" || cut(name, LONGEST_NAME) !== name) return `A name has 1 to ${LONGEST_NAME} characters.`
+    if (!VISIBLE.test(name) || cut(name, LONGEST_NAME) !== name) return `A name has 1 to ${LONGEST_NAME} characters.`
     return isTaken(name, others) ? "Another export has this name." : null
 }
 
@@ -49,7 +51,7 @@ export function describeExport(file: FileFacts, stored: unknown, others: readonl
         name: v.fallback(v.string(), ""),
         captureId: v.fallback(v.nullable(v.string()), null),
         packageName: v.fallback(v.string(), ""),
-        createdAt: v.fallback(v.pipe(v.string(), v.isoTimestamp()), new Date(file.modifiedAt).toISOString()),
+        createdAt: v.fallback(STORED_MOMENT, new Date(file.modifiedAt).toISOString()),
     })
     const { name, captureId, packageName, createdAt } = v.parse(fields, v.is(v.object({}), stored) ? stored : {})
     const format = file.name.endsWith(".json") ? "json" : "xml"

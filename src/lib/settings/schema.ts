@@ -1,4 +1,5 @@
 import * as v from "valibot"
+import { STORED_MOMENT } from "../storage"
 
 /** The launcher's least and greatest size, in dp. */
 export const LAUNCHER_SIZES = { least: 40, greatest: 72 }
@@ -16,7 +17,7 @@ export const SETTINGS_SCHEMA = v.object({
     showAllBounds: v.fallback(v.boolean(), false),
     consented: v.fallback(v.boolean(), false),
     launchCount: v.fallback(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0),
-    lastRatingPromptAt: v.fallback(v.nullable(v.pipe(v.string(), v.isoTimestamp())), null),
+    lastRatingPromptAt: v.fallback(v.nullable(STORED_MOMENT), null),
     ratingState: v.fallback(v.picklist(["never", "dismissed", "rated"]), "never"),
 })
 

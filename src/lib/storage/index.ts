@@ -1,3 +1,5 @@
+import * as v from "valibot"
+
 /** Text stored under keys. AsyncStorage fits as it is. */
 export interface KeyValueStorage {
     getItem(key: string): Promise<string | null>
@@ -6,6 +8,13 @@ export interface KeyValueStorage {
 }
 
 const FORMAT_VERSION = 1
+
+/** The rule for a stored moment. Not every ISO timestamp is one that `Date` can read. */
+export const STORED_MOMENT = v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    v.check((text) => !Number.isNaN(Date.parse(text)))
+)
 
 /** Stores a value with the version of its format. Each value has its own key, so damage to one costs no other. */
 export function writeValue(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {

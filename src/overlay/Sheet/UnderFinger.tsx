@@ -4,11 +4,11 @@ import { AppText } from "../../components/ui/app-text"
 import { Touchable } from "../../components/ui/touchable"
 import { paletteStyles } from "../../context/PaletteContext"
 import { describeSize } from "../../lib/describe/lengths"
-import { hintFor, kindOf } from "../../lib/describe/names"
+import { hintFor, kindOf, levelAmong } from "../../lib/describe/names"
 import type { Capture, UiNode } from "../../lib/hierarchy"
 import { CORNER, GAP, LETTERING, tinted } from "../../lib/tokens"
 
-const CARD_WIDTH = 120
+const CARD_WIDTH = 128
 
 const useStyles = paletteStyles((palette) =>
     StyleSheet.create({
@@ -16,7 +16,8 @@ const useStyles = paletteStyles((palette) =>
         place: { minWidth: 40 },
         card: { marginRight: GAP.tiny, paddingHorizontal: GAP.small, paddingVertical: 3, borderWidth: 1, borderColor: palette.strongLine, borderRadius: CORNER.control },
         chosen: { ...tinted(palette.accent), borderColor: palette.accent },
-        kind: { fontFamily: LETTERING.itemTitle.fontFamily },
+        heading: { flexDirection: "row", gap: GAP.tiny },
+        kind: { flex: 1, fontFamily: LETTERING.itemTitle.fontFamily },
         hint: { textAlign: "left" },
     })
 )
@@ -33,20 +34,24 @@ export function UnderFinger({ capture, nodes, selected, onSelect }: { capture: C
         if (place >= 0) list.current?.scrollToOffset({ offset: Math.max(0, (place - 0.5) * pitch), animated: false })
     }, [nodes, place, pitch])
 
-    const card = ({ item }: { item: UiNode }): ReactElement => {
+    const card = ({ item, index }: { item: UiNode; index: number }): ReactElement => {
         const [kind, hint, size] = [kindOf(item), hintFor(capture, item), describeSize(capture, item)]
+        const level = levelAmong(nodes, index)
         const chosen = item === selected
         return (
             <Touchable
                 role="radio"
-                label={`${kind}, ${hint}, ${size}${item.clickable ? ", clickable" : ""}`}
+                label={`${kind}, ${hint}, ${size}, level ${level}${item.clickable ? ", clickable" : ""}`}
                 aria-checked={chosen}
                 onPress={() => onSelect(item)}
                 style={[styles.card, { width }, chosen && styles.chosen]}
             >
-                <AppText kind="fine" colour={chosen ? "accent" : "ink"} numberOfLines={1} style={styles.kind}>
-                    {kind}
-                </AppText>
+                <View style={styles.heading}>
+                    <AppText kind="fine" colour={chosen ? "accent" : "ink"} numberOfLines={1} style={styles.kind}>
+                        {kind}
+                    </AppText>
+                    <AppText kind="fine" colour={chosen ? "ink" : "faded"}>{`L${level}`}</AppText>
+                </View>
                 <AppText kind="fine" numberOfLines={1} style={styles.hint}>
                     {hint}
                 </AppText>
@@ -73,7 +78,6 @@ export function UnderFinger({ capture, nodes, selected, onSelect }: { capture: C
                 getItemLayout={(_, index) => ({ index, length: pitch, offset: index * pitch })}
                 initialNumToRender={6}
                 windowSize={9}
-                showsHorizontalScrollIndicator={false}
             />
         </View>
     )

@@ -4,6 +4,7 @@ import { NothingReadable } from "../../components/CaptureNotes"
 import { Banner } from "../../components/ui/banner"
 import { Button } from "../../components/ui/button"
 import { ButtonBar } from "../../components/ui/button-bar"
+import { LockIcon } from "../../components/ui/icons"
 import { useAppState } from "../../context/AppStateContext"
 import type { Gate } from "../../hooks/useGate"
 import { useStore } from "../../hooks/useStore"
@@ -47,7 +48,7 @@ export function Sheet({ gate, onFold }: { gate: Gate; onFold(): void }): ReactNo
                 <ButtonBar>
                     {node && <Button title="Details" look="filled" onPress={() => routes.openPanel("details")} />}
                     {capture ? <Button title="Tree" onPress={() => routes.openPanel("tree")} /> : captureAgain}
-                    {node && <Button title="Actions" onPress={() => gate.pass(() => routes.openPanel("actions"))} />}
+                    {node && <Button title="Actions" icon={gate.locked ? LockIcon : undefined} onPress={() => gate.pass(() => routes.openPanel("actions"))} />}
                     <Button title="Close" onPress={services.host.close} />
                 </ButtonBar>
             </View>

@@ -16,10 +16,11 @@ const MISSES = {
 }
 
 /** Lists what the sheet must warn of. */
-export function warningsOf({ capture, window, selection }: SessionState): Warning[] {
+export function warningsOf({ capture, window, selection, log }: SessionState): Warning[] {
     const warnings: Warning[] = []
     if (selection.miss) warnings.push({ message: MISSES[selection.miss], recapture: false })
     if (window !== "live") warnings.push({ message: window === "moved" ? "Screen moved" : STALE_MESSAGE, recapture: true })
+    else if (log.some(({ result }) => result === "ok")) warnings.push({ message: "Captured before your action", recapture: true })
     if (capture?.incomplete && capture.nodeCount > 0) warnings.push({ message: "Incomplete capture: part of the window is missing.", recapture: false })
     return warnings
 }

@@ -15,14 +15,20 @@ test("under an empty layer the button is the next entry, one tap away", async ()
     await phone.tap(200, 150)
     expect(summary("class")).toHaveTextContent("android.view.View")
     expect(screen.getAllByRole("radio").map(({ props }) => props.accessibilityLabel)).toEqual([
-        "View, empty, 1080 × 2400 px",
-        "Button, “Pay”, 200 × 100 px",
-        "View, holds 1 element, 1080 × 2400 px",
-        "FrameLayout, holds “Pay”, 1080 × 2400 px",
+        "View, empty, 1080 × 2400 px, level 2",
+        "Button, “Pay”, 200 × 100 px, level 1",
+        "View, holds 1 element, 1080 × 2400 px, level 1",
+        "FrameLayout, holds “Pay”, 1080 × 2400 px, level 0",
     ])
     await phone.press(/^Button/)
     expect(summary("text")).toHaveTextContent("Pay")
     expect(screen.getByText("2 of 4")).toBeVisible()
+})
+
+test("layers that look the same have cards that differ", async () => {
+    const phone = await inspecting(window(view({}, view()), view({}, view())))
+    await phone.tap(5, 5)
+    expect(screen.getAllByText(/^L\d/).map(({ props }) => props.children)).toEqual(["L2a", "L2b", "L1a", "L1b", "L0"])
 })
 
 test("a second tap selects the wrapper of the same size, and after the root the pick comes again", async () => {

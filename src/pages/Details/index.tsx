@@ -2,20 +2,19 @@ import { useEffect, useState, type ReactNode } from "react"
 import { DetailsPanel } from "../../components/DetailsPanel"
 import { Page } from "../../components/ui/page"
 import { useAppState } from "../../context/AppStateContext"
-import { useNotify } from "../../context/NoticeContext"
+import { useReturnToOverlay } from "../../hooks/useReturnToOverlay"
 import { useField } from "../../hooks/useStore"
 import type { PanelName } from "../../lib/app-state/routes"
 import { kindOf } from "../../lib/describe/names"
-import { STALE_MESSAGE } from "../../lib/session/actions"
 import { usePageGate, type ScreenProps } from "../../navigation/routes"
 
 /** The element that was selected when the page opened. The page closes when its capture is replaced. */
 export function Details({ navigation }: ScreenProps<"Details">): ReactNode {
-    const { session, routes } = useAppState()
+    const { session } = useAppState()
     const capture = useField(session, "capture")
     const [{ node }] = useState(session.get().selection)
     const gate = usePageGate()
-    const notify = useNotify()
+    const returnToOverlay = useReturnToOverlay()
     const current = capture !== null && node !== null && capture.nodes[node.slot] === node
 
     useEffect(() => {
@@ -24,9 +23,9 @@ export function Details({ navigation }: ScreenProps<"Details">): ReactNode {
     if (!current) return null
 
     // This app covers the captured one, so highlighting and actions happen in the overlay.
-    const showOverApp = async (panels: PanelName[]): Promise<void> => {
+    const showOverApp = (panels: PanelName[]): Promise<void> => {
         session.select(node)
-        if (!(await routes.returnToOverlay(panels))) notify({ tone: "error", message: STALE_MESSAGE })
+        return returnToOverlay(panels)
     }
 
     return (

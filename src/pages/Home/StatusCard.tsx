@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react"
+import { useEffect, useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { ServiceBadge } from "../../components/ServiceBadge"
 import { AppText } from "../../components/ui/app-text"
@@ -27,6 +27,16 @@ export function StatusCard(): ReactNode {
     const screens = useScreens()
     const openSystemPage = useSystemPage()
     const [asked, setAsked] = useState(false)
+
+    // Start inspecting carries on by itself once the permission is there.
+    useEffect(() => {
+        if (!asked) return
+        return service.subscribe(() => {
+            if (!service.get().canDrawOverlays || service.get().launcherActive) return
+            setAsked(false)
+            services.inspector.setLauncherActive(true)
+        })
+    }, [asked, service, services])
 
     const nextStep = (): [string, ReactNode] => {
         if (state !== "on") {

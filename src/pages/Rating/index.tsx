@@ -1,14 +1,22 @@
-import type { ReactNode } from "react"
+import { useEffect, type ReactNode } from "react"
 import { AppText } from "../../components/ui/app-text"
 import { Button } from "../../components/ui/button"
 import { ButtonBar } from "../../components/ui/button-bar"
 import { Dialog } from "../../components/ui/dialog"
+import { useAppState } from "../../context/AppStateContext"
 import { useRate } from "../../hooks/useRate"
+import { useField } from "../../hooks/useStore"
 import type { ScreenProps } from "../../navigation/routes"
 
-/** Asks for a rating in the store. */
+/** Asks for a rating in the store. It gives way if the tile or the shortcut starts an inspection. */
 export function Rating({ navigation }: ScreenProps<"Rating">): ReactNode {
     const rate = useRate()
+    const inspecting = useField(useAppState().services.host.state, "open")
+
+    useEffect(() => {
+        if (inspecting) navigation.goBack()
+    }, [inspecting, navigation])
+
     const accept = (): void => {
         navigation.goBack()
         void rate()

@@ -13,6 +13,10 @@ export function Rename({ navigation, route }: ScreenProps<"Rename">): ReactNode 
     const [name, setName] = useState(file.name)
     const [fault, setFault] = useState<string | null>(null)
 
+    const edit = (typed: string): void => {
+        setName(typed)
+        setFault(null)
+    }
     const save = async (): Promise<void> => {
         const found = await exportFiles.rename(file, name).catch(() => "Could not save the name. Try again.")
         if (found) setFault(found)
@@ -21,7 +25,7 @@ export function Rename({ navigation, route }: ScreenProps<"Rename">): ReactNode 
 
     return (
         <Dialog high title="Rename export">
-            <Field label="Name" value={name} onChangeText={setName} error={fault} autoFocus selectTextOnFocus onSubmitEditing={save} />
+            <Field label="Name" value={name} onChangeText={edit} error={fault} autoFocus selectTextOnFocus onSubmitEditing={save} />
             <ButtonBar>
                 <Button title="Cancel" onPress={navigation.goBack} />
                 <Button title="Save" look="filled" onPress={save} />

@@ -24,7 +24,7 @@ export function Tree(): ReactNode {
 
     return (
         <Page tab title="Tree">
-            {!capture ? <NoCapture /> : capture.nodeCount === 0 ? <NothingReadable /> : <TreePanel key={`${capture.id} ${capture.nodeCount}`} capture={capture} selected={node} onOpen={openDetails} />}
+            {!capture ? <NoCapture /> : capture.nodeCount === 0 ? <NothingReadable /> : <TreePanel capture={capture} selected={node} onOpen={openDetails} />}
         </Page>
     )
 }

@@ -7,6 +7,7 @@ import { Item } from "../../components/ui/item"
 import { Page } from "../../components/ui/page"
 import { Scroller } from "../../components/ui/scroller"
 import { useAppState } from "../../context/AppStateContext"
+import { useReturnToOverlay } from "../../hooks/useReturnToOverlay"
 import { useField } from "../../hooks/useStore"
 import { STORE_UNAVAILABLE, useUnlockRequest } from "../../hooks/useUnlockRequest"
 import type { Billing } from "../../lib/billing"
@@ -27,21 +28,22 @@ function usePrice(billing: Billing): [string | null | undefined, () => void] {
 
 /** Sells the full version. Reached from the overlay, a purchase goes on to the selected element and anything else goes back there. */
 export function Unlock({ navigation, route }: ScreenProps<"Unlock">): ReactNode {
-    const { unlock, routes, session, services } = useAppState()
+    const { unlock, session, services } = useAppState()
     const fromOverlay = route.params?.fromOverlay === true
     const unlocked = useField(unlock, "fullUnlocked")
     const [price, askAgain] = usePrice(services.billing)
     const [waiting, request] = useUnlockRequest()
+    const returnToOverlay = useReturnToOverlay()
     const left = useRef(false)
 
     useEffect(
         () =>
             navigation.addListener("beforeRemove", () => {
+                const abandoned = left.current
                 left.current = true
-                const { appInFront } = services.host.state.get()
-                if (fromOverlay && appInFront && !unlock.get().fullUnlocked && !routes.get().unlockWanted) void routes.returnToOverlay()
+                if (fromOverlay && !abandoned && !unlock.get().fullUnlocked) void returnToOverlay()
             }),
-        [navigation, fromOverlay, unlock, routes, services]
+        [navigation, fromOverlay, unlock, returnToOverlay]
     )
 
     useEffect(() => {
@@ -49,6 +51,15 @@ export function Unlock({ navigation, route }: ScreenProps<"Unlock">): ReactNode 
         if (fromOverlay && session.get().selection.node) navigation.replace("Details")
         else navigation.goBack()
     }, [unlocked, fromOverlay, session, navigation])
+
+    // A new capture leaves no selection to go on to or back to.
+    useEffect(() => {
+        if (!fromOverlay) return
+        return services.inspector.onCapture(() => {
+            left.current = true
+            navigation.popTo("Tabs")
+        })
+    }, [fromOverlay, services, navigation])
 
     const buy = async (): Promise<void> => {
         if ((await request(unlock.buy)) === "cancelled" && fromOverlay && !left.current) navigation.goBack()

@@ -24,6 +24,9 @@ test("the launcher waits for the overlay permission", async () => {
     await phone.press("Start inspecting")
     await phone.press("Allow display over other apps")
     expect(phone.inspector.phone.get()).toMatchObject({ launcherActive: false, systemPage: "overlayPermission" })
+    await phone.happen(() => phone.inspector.configure({ canDrawOverlays: true }))
+    await phone.press("Stop inspecting")
+    expect(phone.inspector.phone.get().launcherActive).toBe(false)
 })
 
 test("switching the service off closes the overlay, and Home links to the settings", async () => {
@@ -69,6 +72,13 @@ test("Rate opens the store listing and ends the prompts", async () => {
     await phone.press("Rate")
     expect(phone.openStoreListing).toHaveBeenCalledTimes(1)
     expect(phone.state.settings.get().ratingState).toBe("rated")
+})
+
+test("the rating dialog gives way to an inspection", async () => {
+    const phone = await startPhone({ settings: { launchCount: 4 } })
+    expect(screen.getByText("Is Nodepick useful?")).toBeVisible()
+    await phone.inspect("tile")
+    expect(screen.queryByText("Is Nodepick useful?", { includeHiddenElements: true })).toBeNull()
 })
 
 test("no rating is asked for over Onboarding", async () => {

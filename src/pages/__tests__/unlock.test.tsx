@@ -37,6 +37,20 @@ test("a second locked tap while Unlock is still open does not bounce back to the
     expect(screen.getByText("Details · EditText")).toBeVisible()
 })
 
+test("a new capture closes an abandoned Unlock", async () => {
+    const phone = await lockedTap()
+    await phone.inspect()
+    await phone.happen(phone.host.openApp)
+    expect(screen.getByLabelText("Start inspecting")).toBeVisible()
+})
+
+test("going back to a window that is gone says so", async () => {
+    const phone = await lockedTap()
+    await phone.happen(() => phone.inspector.switchTo(SHOPPING))
+    await phone.press("Back")
+    expect(screen.getByText("Screen changed, capture again")).toBeVisible()
+})
+
 test("Highlight on a window that is gone says so", async () => {
     const phone = await lockedTap()
     await phone.press("Buy for $0.00")

@@ -35,6 +35,7 @@ test("a name has 1 to 80 characters and is unique in any case", async () => {
     expect(await exportFiles.rename(first, "login")).toBeNull()
     expect(await exportFiles.rename(second, "LOGIN")).toBe("Another export has this name.")
     expect(await exportFiles.rename(second, "x".repeat(81))).toBe("A name has 1 to 80 characters.")
+    expect(await exportFiles.rename(second, "\u200b")).toBe("A name has 1 to 80 characters.")
     expect(await exportFiles.rename(second, "😀".repeat(80))).toBeNull()
     expect((await reopen()).map(({ name }) => name)).toEqual(["😀".repeat(80), "login"])
 })
@@ -81,7 +82,7 @@ test("a failed delete keeps the export with its name, and a good one leaves noth
 test("a damaged record never costs the file, and a damaged field costs that field", async () => {
     const { exportFiles, storage, reopen } = await opened()
     const file = await exportFiles.create(CAPTURE, "xml")
-    storage.items.set(`exports.${file.id}`, stored({ ...file, name: "Mine", createdAt: 7, path: "../elsewhere" }))
+    storage.items.set(`exports.${file.id}`, stored({ ...file, name: "Mine", createdAt: "2027-01-06T06:00:00+01", path: "../elsewhere" }))
     expect(await reopen()).toEqual([{ ...file, name: "Mine" }])
     storage.items.set(`exports.${file.id}`, "{broken")
     const [recovered] = await reopen()

@@ -31,7 +31,7 @@ test("version 1 is written and read as it was released", async () => {
 })
 
 test.each(Object.keys(VALUES))("damage to %s costs that value alone", async (name) => {
-    for (const damage of ['{"version":1,"val', "null", "", stored({}), stored(-1), stored("blue"), stored(41.5)]) {
+    for (const damage of ['{"version":1,"val', "null", "", stored({}), stored(-1), stored("blue"), stored(41.5), stored("2027-01-06T06:00:00+01")]) {
         expect(await loaded(memoryStorage({ ...VERSION_1, [`settings.${name}`]: damage }))).toEqual({ ...VALUES, [name]: DEFAULTS[name] })
     }
 })
