@@ -52,7 +52,7 @@ export function ActionsPanel({ node, log, onPerform, onTyping, onCaptureAgain }:
             ) : (
                 latest && (
                     <Banner tone={TONES[latest.result]} message={outcomeOf(latest)}>
-                        {latest.result === "stale" && <Button title="Capture again" look="tinted" onPress={onCaptureAgain} />}
+                        {latest.result === "stale" && <Button title="Capture again" look="filled" onPress={onCaptureAgain} />}
                     </Banner>
                 )
             )}

@@ -27,7 +27,7 @@ export function Sheet({ gate, onFold }: { gate: Gate; onFold(): void }): ReactNo
     const state = useStore(session)
     const { node, underFinger } = state.selection
     const capture = state.capture?.nodeCount ? state.capture : null
-    const captureAgain = <Button title="Capture again" look="tinted" onPress={services.host.captureAgain} />
+    const captureAgain = <Button title="Capture again" look="filled" onPress={services.host.captureAgain} />
     return (
         <>
             <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
