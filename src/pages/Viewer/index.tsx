@@ -27,8 +27,10 @@ function Contents({ text, language }: { text: string; language: ExportFormat | n
     const palette = usePalette()
     const [page, setPage] = useState<{ send(message: ViewerMessage): void } | null>(null)
     const [query, setQuery] = useState("")
-    const lowerCase = useMemo(() => text.toLowerCase(), [text])
-    const found = query !== "" && lowerCase.includes(query.toLowerCase())
+    const searching = query !== ""
+    // A file can be many megabytes, so the second copy is made only for a search.
+    const lowerCase = useMemo(() => (searching ? text.toLowerCase() : ""), [text, searching])
+    const found = searching && lowerCase.includes(query.toLowerCase())
 
     useEffect(() => void page?.send({ kind: "show", text, language, palette }), [page, text, language, palette])
     useEffect(() => void page?.send({ kind: "find", query: found ? query : "", step: "first" }), [page, query, found, palette])
