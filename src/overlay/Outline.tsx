@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native"
 import Svg, { Path, Rect } from "react-native-svg"
 import { AppText } from "../components/ui/app-text"
 import { describeSize, sizeOf } from "../lib/describe/lengths"
-import { areaOf, type Capture, type UiNode } from "../lib/hierarchy"
+import { areaOf, overlapsScreen, type Capture, type UiNode } from "../lib/hierarchy"
 import { GAP, PALETTES } from "../lib/tokens"
 import { labelPlace, viewBoxOf, type Dock, type Frame } from "./geometry"
 
@@ -23,8 +23,8 @@ function Canvas({ frame, children }: { frame: Frame; children: ReactNode }): Rea
 }
 
 /** Nested layouts often share their bounds, so each rectangle is drawn once. */
-function everyRectangle({ nodes, screenWidth, screenHeight }: Capture): string {
-    const onScreen = nodes.filter(({ bounds }) => bounds.top < screenHeight && bounds.left < screenWidth && bounds.bottom > 0 && bounds.right > 0 && areaOf(bounds) > 0)
+function everyRectangle(capture: Capture): string {
+    const onScreen = capture.nodes.filter(({ bounds }) => overlapsScreen(capture, bounds) && areaOf(bounds) > 0)
     return [...new Set(onScreen.map(({ bounds }) => `M${bounds.left} ${bounds.top}H${bounds.right}V${bounds.bottom}H${bounds.left}Z`))].join("")
 }
 

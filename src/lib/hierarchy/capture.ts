@@ -1,4 +1,4 @@
-import { createNode, type UiNode } from "./node"
+import { createNode, type Bounds, type UiNode } from "./node"
 import { MAX_LEVELS, MAX_NODES, type CaptureSource, type NodeRecord, type Snapshot } from "./snapshot"
 
 /** One window at one moment, as a tree. It never changes once built. */
@@ -93,4 +93,9 @@ export function buildCapture(snapshot: Snapshot, options: { includeInvisible?: b
         incomplete: incomplete || snapshot.incomplete === true,
         nodes,
     }
+}
+
+/** Tells whether a rectangle reaches onto the capture's screen. */
+export function overlapsScreen({ screenWidth, screenHeight }: Capture, { left, top, right, bottom }: Bounds): boolean {
+    return left < screenWidth && top < screenHeight && right > 0 && bottom > 0
 }

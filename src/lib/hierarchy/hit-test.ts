@@ -1,5 +1,6 @@
 import type { Capture } from "./capture"
 import { areaOf, type UiNode } from "./node"
+import { perCapture } from "./per-capture"
 
 /** How far up and down each node's subtree goes. A child may lie outside its parent, so the parent's own bounds would not do. */
 interface Reach {
@@ -7,9 +8,7 @@ interface Reach {
     bottom: Float64Array
 }
 
-const reaches = new WeakMap<Capture, Reach>()
-
-function measureReach({ nodes }: Capture): Reach {
+const reachOf = perCapture(({ nodes }): Reach => {
     const top = new Float64Array(nodes.length).fill(Infinity)
     const bottom = new Float64Array(nodes.length).fill(-Infinity)
     for (let slot = nodes.length - 1; slot >= 0; slot--) {
@@ -21,12 +20,10 @@ function measureReach({ nodes }: Capture): Reach {
         if (bottom[slot] > bottom[parentSlot]) bottom[parentSlot] = bottom[slot]
     }
     return { top, bottom }
-}
+})
 
 function containing(capture: Capture, x: number, y: number): UiNode[] {
-    let reach = reaches.get(capture)
-    if (!reach) reaches.set(capture, (reach = measureReach(capture)))
-    const { top, bottom } = reach
+    const { top, bottom } = reachOf(capture)
     const { nodes, nodeCount } = capture
     const found: UiNode[] = []
     for (let slot = 0; slot < nodeCount;) {

@@ -116,6 +116,11 @@ export function isTextFieldClass(className: string): boolean {
     return /(EditText|AutoCompleteTextView|SearchAutoComplete)$/.test(className)
 }
 
+/** Tells whether a user could have typed a node's text. */
+export function isTextField(node: UiNode): boolean {
+    return node.editable || isTextFieldClass(node.className)
+}
+
 /** Returns a class's name without its package. */
 export function shortClass(className: string): string {
     return className.slice(className.lastIndexOf(".") + 1)

@@ -1,5 +1,6 @@
 import type { Capture } from "./capture"
 import type { UiNode } from "./node"
+import { perCapture } from "./per-capture"
 import { withoutForbidden } from "./xml-text"
 
 /** The fields by which a script can name a node. */
@@ -7,24 +8,22 @@ export type NamingField = "resourceId" | "text" | "contentDesc"
 
 type Index = Map<string, UiNode[]>
 
-const indexes = new WeakMap<Capture, Record<string, Index | undefined>>()
+const indexesOf = perCapture((): Record<string, Index | undefined> => ({}))
 const NONE: readonly UiNode[] = []
 
-/** Does what XPath's `normalize-space()` does, for which a no-break space is not a space. */
+/** Returns what XPath's `normalize-space()` gives for a value in a tool's tree. For that, a no-break space is not a space. */
 export function normalizeSpace(value: string): string {
-    return value.replace(/[ \t\r\n]+/g, " ").replace(/^ | $/g, "")
+    return withoutForbidden(value)
+        .replace(/[ \t\r\n]+/g, " ")
+        .replace(/^ | $/g, "")
 }
 
-function blur(value: string): string {
-    return normalizeSpace(withoutForbidden(value))
-}
-
-function buildIndex({ nodes }: Capture, field: NamingField, blurred: boolean): Index {
+function buildIndex({ nodes }: Capture, field: NamingField, loose: boolean): Index {
     const index: Index = new Map()
     for (let slot = 0, count = nodes.length; slot < count; slot++) {
         const value = nodes[slot][field]
         if (value === null) continue
-        const key = blurred ? blur(value) : value
+        const key = loose ? normalizeSpace(value) : value
         const holders = index.get(key)
         if (holders) holders.push(nodes[slot])
         else index.set(key, [nodes[slot]])
@@ -32,10 +31,8 @@ function buildIndex({ nodes }: Capture, field: NamingField, blurred: boolean): I
     return index
 }
 
-function indexOf(capture: Capture, field: NamingField, blurred: boolean): Index {
-    let built = indexes.get(capture)
-    if (!built) indexes.set(capture, (built = {}))
-    return (built[blurred ? `${field}~` : field] ??= buildIndex(capture, field, blurred))
+function indexOf(capture: Capture, field: NamingField, loose: boolean): Index {
+    return (indexesOf(capture)[loose ? `${field}~` : field] ??= buildIndex(capture, field, loose))
 }
 
 /** Lists the nodes that hold exactly this value. */
@@ -45,5 +42,5 @@ export function holdersOf(capture: Capture, field: NamingField, value: string): 
 
 /** Lists the nodes that hold this value once white space is normalized and forbidden characters are replaced. */
 export function looseHoldersOf(capture: Capture, field: NamingField, value: string): readonly UiNode[] {
-    return indexOf(capture, field, true).get(blur(value)) ?? NONE
+    return indexOf(capture, field, true).get(normalizeSpace(value)) ?? NONE
 }

@@ -1,13 +1,13 @@
-import type { Capture } from "./capture"
+import { overlapsScreen, type Capture } from "./capture"
 import { nestedLines, type NestedFormat } from "./nested-lines"
 import { formatBounds, type Bounds, type UiNode } from "./node"
 import { escapeAttribute } from "./xml-text"
 
 /** Cuts bounds that overlap the screen to it, as a dump does. Those wholly outside stay as they are. */
-function boundsOnScreen({ screenWidth, screenHeight }: Capture, { bounds }: UiNode): Bounds {
+function boundsOnScreen(capture: Capture, { bounds }: UiNode): Bounds {
+    if (!overlapsScreen(capture, bounds)) return bounds
     const { left, top, right, bottom } = bounds
-    if (left >= screenWidth || top >= screenHeight || right <= 0 || bottom <= 0) return bounds
-    return { left: Math.max(left, 0), top: Math.max(top, 0), right: Math.min(right, screenWidth), bottom: Math.min(bottom, screenHeight) }
+    return { left: Math.max(left, 0), top: Math.max(top, 0), right: Math.min(right, capture.screenWidth), bottom: Math.min(bottom, capture.screenHeight) }
 }
 
 function escaped(value: string | null): string {

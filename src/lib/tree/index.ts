@@ -1,4 +1,4 @@
-import type { Capture, UiNode } from "../hierarchy"
+import { perCapture, type Capture, type UiNode } from "../hierarchy"
 
 /** Which parts of a capture's tree are showing. The arrays have one entry for each slot. */
 export interface TreeView {
@@ -10,13 +10,7 @@ export interface TreeView {
 /** Above this many nodes the tree warns that it is large. */
 export const LARGE_TREE = 5000
 
-const searchTexts = new WeakMap<Capture, string[]>()
-
-function searchTextsOf(capture: Capture): string[] {
-    let texts = searchTexts.get(capture)
-    if (!texts) searchTexts.set(capture, (texts = capture.nodes.map((node) => `${node.className}\0${node.resourceId ?? ""}\0${node.text ?? ""}\0${node.contentDesc ?? ""}`.toLowerCase())))
-    return texts
-}
+const searchTextsOf = perCapture(({ nodes }) => nodes.map((node) => `${node.className}\0${node.resourceId ?? ""}\0${node.text ?? ""}\0${node.contentDesc ?? ""}`.toLowerCase()))
 
 /** Returns the view with every node expanded, or every node collapsed. */
 export function uniformView(capture: Capture, open: boolean): TreeView {

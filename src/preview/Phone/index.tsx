@@ -68,7 +68,7 @@ export function Phone({ rig, room }: { rig: Rig; room: { width: number; height: 
             )}
             {launcherActive && !appInFront && !open && (
                 <Touchable label="Inspect this screen" onPress={() => inspector.capture("launcher")} style={[styles.launcher, styles.centred]}>
-                    <View testID="launcher" style={[styles.disc, styles.centred, { width: launcherSizeDp, height: launcherSizeDp }]}>
+                    <View style={[styles.disc, styles.centred, { width: launcherSizeDp, height: launcherSizeDp }]}>
                         <CrosshairIcon size={launcherSizeDp / 2} color={onAccent} />
                     </View>
                 </Touchable>

@@ -70,7 +70,9 @@ export class AnchoredPaths {
     private orNearbyTitle(rungs: readonly Rung[], path: Path): Path {
         for (const { node } of rungs) {
             const title = this.landmarks.below(node, "possibleRows").find(({ kind }) => kind === "title")
-            if (title) return via(title, rungs).length < path.source.length ? stable(via(title, rungs)) : path
+            if (!title) continue
+            const source = via(title, rungs)
+            return source.length < path.source.length ? stable(source) : path
         }
         return path
     }

@@ -20,7 +20,7 @@ const BREAK = /[\t\r\n]/
 const UNWRITABLE_BREAK = /[\u0085\u2028\u2029]/
 
 /** Writes a string as an XPath 1.0 literal, which has no escapes. */
-export function literal(value: string): string {
+function literal(value: string): string {
     if (!value.includes("'")) return `'${value}'`
     const parts = value.split(/('+)/).filter((part) => part !== "")
     const quoted = parts.map((part) => (part.startsWith("'") ? `"${part}"` : `'${part}'`))
@@ -35,7 +35,7 @@ export function valueCondition(node: UiNode, field: keyof typeof ATTRIBUTES): Co
     if (BREAK.test(value)) {
         const normalized = normalizeSpace(value)
         if (!normalized) return null
-        return { source: `normalize-space(${attribute})=${literal(normalized)}`, accepts: (other) => normalizeSpace(withoutForbidden(other[field] ?? "")) === normalized }
+        return { source: `normalize-space(${attribute})=${literal(normalized)}`, accepts: (other) => normalizeSpace(other[field] ?? "") === normalized }
     }
     // A forbidden character in another node's value turns into "?" in the tool's tree.
     const accepts = value.includes("?") ? (other: UiNode) => withoutForbidden(other[field] ?? "") === value : (other: UiNode) => other[field] === value

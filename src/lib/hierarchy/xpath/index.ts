@@ -1,5 +1,6 @@
 import type { Capture } from "../capture"
 import type { UiNode } from "../node"
+import { perCapture } from "../per-capture"
 import { AnchoredPaths } from "./anchored"
 import { absolutePath, attributesPath, indexedPath } from "./plain-styles"
 import { ToolView, type Dialect, type Path } from "./tool-view"
@@ -11,7 +12,7 @@ export type XPathStyle = "indexed" | "attributes" | "anchored" | "absolute"
 
 type Writer = Record<XPathStyle, (node: UiNode) => Path>
 
-const writers = new WeakMap<Capture, Record<string, Writer | undefined>>()
+const writersOf = perCapture((): Record<string, Writer | undefined> => ({}))
 
 function createWriter(view: ToolView): Writer {
     const anchored = new AnchoredPaths(view)
@@ -25,11 +26,9 @@ function createWriter(view: ToolView): Writer {
 
 /** Writes a node's XPath and tells whether it relies on a position. */
 export function pathFor(capture: Capture, node: UiNode, style: XPathStyle, dialect: Dialect = "class"): Path {
-    let known = writers.get(capture)
-    if (!known) writers.set(capture, (known = {}))
     // Appium leaves out invisible nodes by default. A path to one of them is for a session that lists them all.
     const exposedOnly = dialect === "class" && node.exposed
-    const writer = (known[exposedOnly ? "exposed" : dialect] ??= createWriter(new ToolView(capture, dialect, exposedOnly)))
+    const writer = (writersOf(capture)[exposedOnly ? "exposed" : dialect] ??= createWriter(new ToolView(capture, dialect, exposedOnly)))
     return writer[style](node)
 }
 

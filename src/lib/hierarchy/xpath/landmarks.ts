@@ -1,4 +1,4 @@
-import { isTextFieldClass, type UiNode } from "../node"
+import { isTextField, type UiNode } from "../node"
 import type { NamingField } from "../value-index"
 import { valueCondition } from "./condition"
 import { holdsRows, mayHoldRows, scrolls } from "./lists"
@@ -27,7 +27,7 @@ const NONE: readonly Landmark[] = []
 /** Tells whether a node has a value that should outlive this capture. Text that a user typed will not. */
 export function isLasting(node: UiNode, field: NamingField): boolean {
     if (!node[field]?.trim()) return false
-    return field !== "text" || !(node.editable || node.password || node.rangeValue !== null || isTextFieldClass(node.className))
+    return field !== "text" || !(isTextField(node) || node.password || node.rangeValue !== null)
 }
 
 function kindOf(node: UiNode, fields: readonly NamingField[]): Landmark["kind"] {

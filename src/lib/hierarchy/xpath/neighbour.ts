@@ -1,4 +1,4 @@
-import { isTextFieldClass, type UiNode } from "../node"
+import { isTextField, type UiNode } from "../node"
 import { nextSiblingOf, previousSiblingOf } from "../relatives"
 import type { Landmarks } from "./landmarks"
 import type { ToolView } from "./tool-view"
@@ -19,6 +19,5 @@ export function viaNeighbour(view: ToolView, landmarks: Landmarks, node: UiNode)
         return null
     }
     const onItsLine = ({ bounds }: UiNode): boolean => bounds.top < node.bounds.bottom && node.bounds.top < bounds.bottom
-    const isField = node.editable || isTextFieldClass(node.className)
-    return search("following", FARTHEST, onItsLine) ?? search("preceding", FARTHEST, onItsLine) ?? search("following", 1, () => isField)
+    return search("following", FARTHEST, onItsLine) ?? search("preceding", FARTHEST, onItsLine) ?? search("following", 1, () => isTextField(node))
 }

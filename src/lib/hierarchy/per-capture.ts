@@ -1,0 +1,11 @@
+import type { Capture } from "./capture"
+
+/** Returns a function that works something out for a capture when first asked, and keeps it for as long as the capture lives. */
+export function perCapture<T extends object>(build: (capture: Capture) => T): (capture: Capture) => T {
+    const built = new WeakMap<Capture, T>()
+    return (capture) => {
+        let value = built.get(capture)
+        if (!value) built.set(capture, (value = build(capture)))
+        return value
+    }
+}
